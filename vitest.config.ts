@@ -1,0 +1,24 @@
+import { defineConfig } from 'vitest/config';
+
+const slow = { testTimeout: 180_000, hookTimeout: 600_000, fileParallelism: false };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{protocol,engine,adapters,server,client,bench,scripts}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'client/native-tests/**', 'server/service-tests/**'],
+          setupFiles: ['scripts/seedPropertyTests.ts'],
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+        },
+      },
+      // Real sound needs the processor to itself, so these run one file at a time.
+      { test: { name: 'browser', include: ['e2e/**/*.test.ts'], ...slow } },
+      { test: { name: 'native', include: ['client/native-tests/**/*.test.ts'], ...slow } },
+      { test: { name: 'services', include: ['server/service-tests/**/*.test.ts'], ...slow } },
+    ],
+  },
+});
