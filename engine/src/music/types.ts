@@ -1,0 +1,41 @@
+import type { EventReply, MusicChange, MusicState, PlaybackChange, QueueItem, RiderEvents, Song } from '@gcv/protocol';
+import type { Playability } from '../ports';
+
+export interface MusicView {
+  /** The current song first. */
+  queue: readonly QueueItem[];
+  playing: boolean;
+  /** Where the song stood when this view was made. While it plays, a view is made at least once a second. */
+  positionMs: number;
+  lowered: boolean;
+  playability: Playability;
+}
+
+/** What the music needs from the ride's link. */
+export interface MusicLink {
+  serverNowMs(): number;
+  /** Never rejects: with no signal or no answer, the code is `unavailable`. */
+  request<Name extends 'queue:add' | 'playback:write'>(name: Name, payload: RiderEvents[Name]): Promise<EventReply>;
+}
+
+/** The pack's music on one phone for one ride, and the ducking of every kind of music. */
+export interface PackMusic {
+  replace(state: MusicState): void;
+  apply(change: MusicChange): void;
+  add(itemId: string, song: Song): Promise<EventReply>;
+  control(change: PlaybackChange): Promise<EventReply>;
+  /** The rider's "Play pack music on this phone". */
+  setEnabled(enabled: boolean): void;
+  /** A phone call or an interruption holds this phone's music, and nobody else's. */
+  setHeld(held: boolean): void;
+  /** True while a remote rider is heard speaking or an announcement plays. Cheap to repeat. */
+  setDuckWanted(wanted: boolean): void;
+  /** The output changed or the device restarted, so the system may have forgotten the duck. */
+  onRouteChange(): void;
+  /** Adds the next 10 ms of the music that we own, already ducked. */
+  mixInto(block: Float32Array, playsAtMs: number): void;
+  /** The same object until something in it changes. */
+  view(): MusicView;
+  /** Stops this phone's playing and releases any duck. */
+  dispose(): void;
+}

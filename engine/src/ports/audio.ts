@@ -1,0 +1,38 @@
+import type { Cancel } from './clock';
+
+export type AudioOutput = 'headphones' | 'speaker';
+
+export type AudioEvent =
+  /** Sent on opening and on every change. `speaker` stands for anything that is not known to be private. */
+  | { type: 'route'; output: AudioOutput }
+  | { type: 'call'; active: boolean }
+  /** Siri, an alarm, or another app taking the microphone. Its end is not always reported. */
+  | { type: 'interruption'; active: boolean }
+  /** The device stopped (a media reset, a lost route) and needs `start` again. */
+  | { type: 'failure' }
+  /** Native code closed the mute gate by itself, and the session must agree. */
+  | { type: 'muted' };
+
+/** Sound in blocks of 10 ms, 48 kHz mono, -1 to 1, whatever the hardware runs at. Times are the `Clock`'s. */
+export interface AudioStream {
+  /** `capturedAtMs` is never later than the true time of the first sample. `block` is reused afterwards. */
+  onCapture(block: Float32Array, capturedAtMs: number): void;
+  /** The speaker pulls: overwrite `block` with what is to be heard at `playsAtMs`. */
+  render(block: Float32Array, playsAtMs: number): void;
+}
+
+export type AudioStart = 'started' | 'denied' | 'unavailable';
+
+/** The microphone and the speaker, with the system's echo cancellation on. It holds no policy. */
+export interface AudioDevice {
+  /** Opens the device, or reopens it if it is open. Never rejects, and leaves the mute gate as it is. */
+  start(stream: AudioStream): Promise<AudioStart>;
+  /** Releases the microphone and everything that keeps the app awake, and cancels a `start` under way. */
+  stop(): void;
+  /**
+   * The gate nearest the microphone, closed until first opened. While it is closed, blocks keep coming but are
+   * silent. Opening it never undoes a `muted` event that the session has yet to receive.
+   */
+  setMuted(muted: boolean): void;
+  onEvent(listener: (event: AudioEvent) => void): Cancel;
+}

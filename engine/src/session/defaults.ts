@@ -1,0 +1,26 @@
+import type { Settings, Snapshot } from './types';
+
+export const DEFAULT_SETTINGS: Settings = {
+  noiseCancel: true,
+  announcements: true,
+  shareOnCall: false,
+  haptics: true,
+  sounds: true,
+  playPackMusic: true,
+};
+
+export const IDLE_SNAPSHOT: Snapshot = {
+  phase: 'idle',
+  ride: null,
+  ending: null,
+  signal: 'connecting',
+  muted: true,
+  microphone: 'off',
+  onCall: false,
+  output: 'speaker',
+  isHost: false,
+  riders: [],
+  requests: [],
+  music: { queue: [], playing: false, positionMs: 0, lowered: false, playability: 'playable' },
+  cue: null,
+};

@@ -1,0 +1,129 @@
+import type { CloseReason, ErrorCode, PendingRequest, PlaybackChange, RideLabel, Song } from '@gcv/protocol';
+import type { MusicView } from '../music/types';
+import type {
+  AudioDevice,
+  AudioOutput,
+  Cancel,
+  Clock,
+  Cue,
+  Dsp,
+  Haptics,
+  MusicPlayer,
+  NetworkMonitor,
+  PushGateway,
+  SessionStorage,
+  Speech,
+  SystemDuck,
+  Transport,
+} from '../ports';
+
+export interface Settings {
+  noiseCancel: boolean;
+  announcements: boolean;
+  shareOnCall: boolean;
+  haptics: boolean;
+  sounds: boolean;
+  playPackMusic: boolean;
+}
+
+export type Command =
+  /** At app start, once signed in: goes back into the stored ride, muted, and delivers any stored leave. */
+  | { type: 'restore' }
+  /** On the Create or Ask-to-join tap: opens the microphone, sending nothing. Follow with `enter` or `leave`. */
+  | { type: 'prepare' }
+  /** Connects to a ride that this account created, asked to join, or is already in. `rejoined` starts muted. */
+  | { type: 'enter'; ride: RideLabel; how: 'created' | 'asked' | 'rejoined' }
+  | { type: 'mute' }
+  | { type: 'unmute' }
+  /** Leaves the ride, withdraws a pending request, or undoes `prepare`. Holds with no signal. */
+  | { type: 'leave' }
+  /** "Tap to resume": tries the audio device again, and stays muted. */
+  | { type: 'retryAudio' }
+  /** Clears `ending` once the rider has seen it. */
+  | { type: 'dismiss' }
+  | { type: 'configure'; settings: Settings }
+  | { type: 'approve' | 'deny'; requestId: string }
+  | { type: 'remove'; userId: string }
+  | { type: 'end' }
+  /** Repeat with the same `itemId` after a time-out. */
+  | { type: 'addSong'; itemId: string; song: Song }
+  | { type: 'playback'; change: PlaybackChange };
+
+/** What really happened. An `ErrorCode` is the server's refusal, or `unavailable` when it cannot be reached. */
+export type Outcome =
+  | 'done'
+  | 'muted'
+  | 'alreadyMuted'
+  | 'unmuted'
+  | 'alreadyUnmuted'
+  | 'left'
+  | 'requestWithdrawn'
+  | 'notInRide'
+  | 'stillWaiting'
+  | 'onCall'
+  | 'microphoneDenied'
+  | 'microphoneUnavailable'
+  | ErrorCode;
+
+export interface RiderView {
+  userId: string;
+  displayName: string;
+  isSelf: boolean;
+  isHost: boolean;
+  isNew: boolean;
+  speaking: boolean;
+  muted: boolean;
+  onCall: boolean;
+  /** False for a rider who is on a call: that badge stays instead. */
+  reconnecting: boolean;
+}
+
+/** `signal_lost` is the phone giving up after 30 minutes. */
+export type Ending = CloseReason | 'signal_lost';
+
+export interface Snapshot {
+  /** `preparing` has the microphone and no ride yet; `waiting` has asked to join. */
+  phase: 'idle' | 'preparing' | 'waiting' | 'riding';
+  ride: RideLabel | null;
+  /** Why the last ride or request ended, unless the rider left it. Stays until `dismiss` or the next ride. */
+  ending: Ending | null;
+  signal: 'connecting' | 'connected' | 'reconnecting';
+  muted: boolean;
+  microphone: 'off' | 'starting' | 'ready' | 'interrupted' | 'failed' | 'denied';
+  onCall: boolean;
+  output: AudioOutput;
+  isHost: boolean;
+  /** In order of joining. Empty until the server first answers. */
+  riders: readonly RiderView[];
+  requests: readonly PendingRequest[];
+  music: MusicView;
+  /** The latest cue, for surfaces with haptics of their own. Null while haptics are off. */
+  cue: { name: Cue; count: number } | null;
+}
+
+/** One phone's rides. Every surface sends commands to the same `dispatch` and shows the same snapshot. */
+export interface RideSession {
+  /** `mute` and `leave` take effect before this returns. Never rejects. */
+  dispatch(command: Command): Promise<Outcome>;
+  /** Plain data, and the same object until something in it changes. */
+  snapshot(): Snapshot;
+  subscribe(listener: (snapshot: Snapshot) => void): Cancel;
+}
+
+export interface SessionPorts {
+  serverUrl: string;
+  readToken(): Promise<string | null>;
+  newUuid(): string;
+  clock: Clock;
+  transport: Transport;
+  network: NetworkMonitor;
+  audio: AudioDevice;
+  dsp: Dsp;
+  speech: Speech;
+  haptics: Haptics;
+  push: Pick<PushGateway, 'raise'>;
+  storage: SessionStorage;
+  /** Apple Music, where the device has it. The built-in catalogue needs no port. */
+  appleMusic?: MusicPlayer;
+  systemDuck: SystemDuck;
+}

@@ -1,0 +1,18 @@
+/** Every size and rate that the server refuses past. Each is well above what riders really bring. */
+export const LIMITS = {
+  httpBodyBytes: 16_384,
+  socketMessageBytes: 8192,
+  /** A 20 ms frame is about 60 bytes. */
+  voicePayloadBytes: 400,
+  /** One visible character can be dozens of code units (a family emoji is 11); more is an attack on layout. */
+  codeUnitsPerCharacter: 16,
+  songTextLength: 300,
+  songDurationMs: 24 * 3_600_000,
+  /** The current song and those after it. */
+  queuedSongs: 200,
+  pendingRequestsPerRide: 50,
+  /** Per socket. Voice is 50 frames a second, and a stall releases a few seconds of them at once. */
+  binaryMessages: { perSecond: 100, burst: 400 },
+  /** Per socket. */
+  events: { perSecond: 20, burst: 100 },
+} as const;

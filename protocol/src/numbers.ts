@@ -1,0 +1,59 @@
+/** The product's behaviour, in numbers. Sizes and rates that only guard the server are in `limits.ts`. */
+
+const MINUTE_MS = 60_000;
+
+export const AUDIO = {
+  sampleRateHz: 48_000,
+  /** The device and the noise suppressor work in blocks. */
+  blockMs: 10,
+  blockSamples: 480,
+  /** The codec and the network work in frames. */
+  frameMs: 20,
+  frameSamples: 960,
+  /** Late voice is worse than lost voice: an older frame is dropped wherever it is found. */
+  maxFrameAgeMs: 1000,
+} as const;
+
+export const SPEAKING = { startsAfterMs: 200, endsAfterMs: 600 } as const;
+
+export const MICROPHONE = { stalledAfterMs: 2000 } as const;
+
+export const LINK = {
+  heartbeatMs: 1000,
+  reconnectingAfterMs: 3000,
+  goneAfterMs: MINUTE_MS,
+  retryDelaysMs: [1000, 2000, 4000, 8000],
+  returnsMutedAfterMs: 10 * MINUTE_MS,
+  /** How long a rider who dropped may come back without asking. */
+  returnWindowMs: 30 * MINUTE_MS,
+  callTimeoutMs: 10_000,
+} as const;
+
+export const RIDE = {
+  maxRiders: 12,
+  nameLength: { min: 3, max: 40 },
+  newRiderMs: 10_000,
+  holdToLeaveMs: 1000,
+  requestExpiresMs: 2 * MINUTE_MS,
+  deniedWaitMs: 30_000,
+  maxDenials: 3,
+  nearbyRadiusM: 25_000,
+  searchMinLength: 2,
+  maxListed: 30,
+} as const;
+
+export const DUCKING = { gain: 0.2, downWithinMs: 50, returnMs: 500 } as const;
+
+export const MUSIC = { maxDriftMs: 750 } as const;
+
+export const ANNOUNCEMENT = { quietMs: 1500, expiresMs: 20_000 } as const;
+
+export const ACCOUNT = {
+  displayNameLength: { min: 1, max: 24 },
+  codeDigits: 6,
+  codeLifeMs: 10 * MINUTE_MS,
+  codeTries: 5,
+  codeResendMs: 30_000,
+  /** The payer included. */
+  familySize: 6,
+} as const;

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { RIDE } from './numbers';
+import { visibleText } from './text';
+
+export const rideNameSchema = visibleText('Ride name', RIDE.nameLength);
+
+export const positionSchema = z.object({ lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) });
+export type Position = z.infer<typeof positionSchema>;
+
+export const rideCreateSchema = z.object({
+  /** Chosen by the caller, so that repeating a call that timed out gives the same ride. */
+  id: z.uuid().toLowerCase().optional(),
+  name: rideNameSchema,
+  /** A ride is visible nearby only when this is true and a position is given. */
+  visible: z.boolean().default(true),
+  position: positionSchema.optional(),
+});
+
+export const rideSearchSchema = z.object({
+  q: visibleText('Search', { min: RIDE.searchMinLength, max: RIDE.nameLength.max }),
+});
+
+export const rideLabelSchema = z.object({ id: z.uuid(), name: z.string() });
+export type RideLabel = z.infer<typeof rideLabelSchema>;
+
+export const createdRideSchema = rideLabelSchema.extend({ visible: z.boolean() });
+
+export const listedRideSchema = rideLabelSchema.extend({ riderCount: z.int() });
+export type ListedRide = z.infer<typeof listedRideSchema>;
+
+export const nearbyRideSchema = listedRideSchema.extend({ distanceM: z.number() });
+export type NearbyRide = z.infer<typeof nearbyRideSchema>;
+
+export const requestStateSchema = z.enum(['pending', 'approved', 'denied', 'expired', 'cancelled']);
+export type RequestState = z.infer<typeof requestStateSchema>;
+
+export const askedSchema = z.object({
+  ride: rideLabelSchema,
+  state: requestStateSchema.extract(['pending', 'approved']),
+});
