@@ -2,6 +2,8 @@
 export const LIMITS = {
   httpBodyBytes: 16_384,
   socketMessageBytes: 8192,
+  /** Arrays and objects within one another. The deepest real message, a snapshot, has five levels. */
+  socketMessageDepth: 8,
   /** A 20 ms frame is about 60 bytes. */
   voicePayloadBytes: 400,
   /** One visible character can be dozens of code units (a family emoji is 11); more is an attack on layout. */
