@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import { FIREBASE_PACKAGES, firebaseFiles } from './firebase';
+import { version } from './package.json';
+
+const { APP_ID = 'org.example.groupcyclingvoice', APPLE_TEAM_ID, EXPO_PUBLIC_SERVER_URL } = process.env;
+
+const SLATE = '#0f172a';
+const GREEN = '#22c55e';
+
+const config: ExpoConfig = {
+  name: 'Group Cycling Voice',
+  slug: 'group-cycling-voice',
+  scheme: 'groupcyclingvoice',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    ...(APPLE_TEAM_ID && { appleTeamId: APPLE_TEAM_ID }),
+    ...(firebaseFiles && { googleServicesFile: firebaseFiles.ios }),
+    usesAppleSignIn: true,
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSMicrophoneUsageDescription:
+        'The microphone stays on during a ride, with the phone locked too, so that the other riders can hear you. Nothing is sent while you are muted, and nothing is recorded.',
+      NSAppleMusicUsageDescription: 'Apple Music finds songs for the ride and plays its shared queue on this phone.',
+    },
+  },
+  android: {
+    package: APP_ID,
+    ...(firebaseFiles && { googleServicesFile: firebaseFiles.android }),
+    adaptiveIcon: {
+      backgroundColor: SLATE,
+      foregroundImage: './assets/android-icon-foreground.png',
+      monochromeImage: './assets/android-icon-foreground.png',
+    },
+    // Expo's template asks for these, and the app uses none of them.
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.WRITE_EXTERNAL_STORAGE'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-apple-authentication',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location finds rides near you, and lists a ride that you start for riders nearby. It is stored only to the nearest kilometre, until that ride ends.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#ffffff',
+        dark: { backgroundColor: SLATE },
+      },
+    ],
+    [
+      'expo-build-properties',
+      {
+        // iOS 17 is the first that lets a call switch the ducking of other apps' music.
+        ios: { deploymentTarget: '17.0', ...(firebaseFiles && { useFrameworks: 'dynamic' }) },
+        // Android 12 is the first that routes a call to any kind of headset with one function.
+        android: { minSdkVersion: 31, usesCleartextTraffic: EXPO_PUBLIC_SERVER_URL?.startsWith('http:') ?? false },
+      },
+    ],
+    ...(firebaseFiles ? FIREBASE_PACKAGES : []),
+  ],
+  extra: { crashReports: Boolean(firebaseFiles) },
+};
+
+export default config;
