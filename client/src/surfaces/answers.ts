@@ -1,0 +1,24 @@
+/** Everything that the assistant says. Those that native code needs without JavaScript are generated from here. */
+export const ANSWERS = {
+  muted: 'Muted.',
+  alreadyMuted: "You're already muted.",
+  unmuted: 'Unmuted.',
+  alreadyUnmuted: "You're already unmuted.",
+  left: 'You left the ride.',
+  requestWithdrawn: 'Your request to join is withdrawn.',
+  notInRide: "You're not in a ride.",
+  stillWaiting: "You're still waiting for the host. Your microphone goes live when you're let in.",
+  onCall: "You can't unmute during a call.",
+  microphoneUnavailable: "The microphone isn't available. You're still muted.",
+  microphoneDenied: "Microphone access is off in Settings. You're still muted.",
+  done: 'Done.',
+  failed: "That didn't go through.",
+  earlierRide: 'That was for an earlier ride, so nothing changed.',
+  tooLate: 'That reached the phone too late, so nothing changed.',
+  muteUnanswered: "The app isn't answering, but your microphone is muted.",
+  unmuteUnanswered: "The app isn't answering. You're muted.",
+  leaveUnanswered: "The app isn't answering. You're muted, but still in the ride.",
+  musicUnanswered: "The app isn't answering.",
+} as const;
+
+export type Answer = keyof typeof ANSWERS;

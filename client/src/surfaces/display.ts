@@ -1,0 +1,106 @@
+import type { Cue, RiderView, Snapshot } from '@gcv/engine';
+import type { Action } from './actions';
+
+/** `symbol` is an SF Symbol's name. */
+export const BUTTONS = {
+  mute: { label: 'Mute', symbol: 'mic.slash.fill' },
+  unmute: { label: 'Unmute', symbol: 'mic.fill' },
+  leave: { label: 'Leave ride', symbol: 'rectangle.portrait.and.arrow.right' },
+  play: { label: 'Play', symbol: 'play.fill' },
+  pause: { label: 'Pause', symbol: 'pause.fill' },
+  skip: { label: 'Skip', symbol: 'forward.fill' },
+} as const satisfies Record<Action, { label: string; symbol: string }>;
+
+/** The live activity and Android's notification. It names no speaker: both systems ration updates. */
+export interface Panel {
+  rideKey: string;
+  title: string;
+  status: string;
+  muted: boolean;
+  song: string | null;
+  /** In the order shown. The first is the microphone's. */
+  actions: Action[];
+}
+
+export interface WatchFace {
+  panel: Panel | null;
+  riders: { id: string; name: string; label: string; symbol: string; speaking: boolean }[];
+  alert: ({ count: number } & WatchAlert) | null;
+}
+
+interface WatchAlert {
+  haptic:
+    'start' | 'stop' | 'directionUp' | 'directionDown' | 'retry' | 'success' | 'failure' | 'notification' | 'click';
+  /** Sent as a notification when the watch app is in the background, where it may play no haptic. */
+  notice: string | null;
+}
+
+const WATCH_ALERTS: Record<Cue, WatchAlert> = {
+  live: { haptic: 'start', notice: 'Your microphone is live' },
+  muted: { haptic: 'directionDown', notice: null },
+  unmuted: { haptic: 'directionUp', notice: null },
+  signalLost: { haptic: 'retry', notice: 'No signal' },
+  signalBack: { haptic: 'success', notice: 'Back with the pack' },
+  microphoneFailed: { haptic: 'failure', notice: 'Your microphone stopped' },
+  // The session raises a notification of its own for a request.
+  request: { haptic: 'notification', notice: null },
+  host: { haptic: 'click', notice: 'You are now the host' },
+  ended: { haptic: 'stop', notice: 'You are out of the ride' },
+};
+
+/** A live activity's whole state may take 4 KB, and a name of emoji can be a kilobyte by itself. */
+const MAX_LINE_CODE_POINTS = 120;
+
+function oneLine(text: string): string {
+  const codePoints = [...text];
+  return codePoints.length > MAX_LINE_CODE_POINTS ? `${codePoints.slice(0, MAX_LINE_CODE_POINTS).join('')}…` : text;
+}
+
+/** Says "live" only when the pack can hear the rider. */
+function statusOf({ phase, microphone, onCall, signal, muted }: Snapshot): string {
+  const withMute = (status: string) => (muted ? `Muted, ${status.toLowerCase()}` : status);
+  if (microphone === 'failed' || microphone === 'denied') return 'Microphone unavailable';
+  if (phase === 'waiting') return withMute('Waiting for host');
+  if (onCall) return withMute('On a call');
+  if (signal !== 'connected') return withMute(signal === 'connecting' ? 'Connecting' : 'Reconnecting');
+  if (muted) return 'Muted';
+  return microphone === 'ready' ? 'Microphone live' : 'Microphone paused';
+}
+
+export function panelOf(snapshot: Snapshot, rideKey: string | null): Panel | null {
+  if (rideKey === null || snapshot.ride === null) return null;
+  const { muted, music } = snapshot;
+  const song = music.queue[0];
+  const musicActions: Action[] = song ? [music.playing ? 'pause' : 'play', 'skip'] : [];
+  return {
+    rideKey,
+    title: oneLine(snapshot.ride.name),
+    status: statusOf(snapshot),
+    muted,
+    song: song ? oneLine([song.title, song.artist].filter(Boolean).join(' · ')) : null,
+    actions: [muted ? 'unmute' : 'mute', ...musicActions, 'leave'],
+  };
+}
+
+const RIDER_STATES = [
+  { flag: 'speaking', word: 'speaking', symbol: 'waveform' },
+  { flag: 'reconnecting', word: 'reconnecting', symbol: 'wifi.slash' },
+  { flag: 'onCall', word: 'on a call', symbol: 'phone.fill' },
+  { flag: 'muted', word: 'muted', symbol: 'mic.slash.fill' },
+] as const;
+
+function watchRowOf(rider: RiderView): WatchFace['riders'][number] {
+  const states = RIDER_STATES.filter(({ flag }) => rider[flag]);
+  const name = rider.isSelf ? 'You' : oneLine(rider.displayName);
+  return {
+    id: rider.userId,
+    name,
+    label: [name, ...states.map(({ word }) => word)].join(', '),
+    symbol: states[0]?.symbol ?? 'person.fill',
+    speaking: rider.speaking,
+  };
+}
+
+export function watchFaceOf({ riders, cue }: Snapshot, panel: Panel | null): WatchFace {
+  return { panel, riders: riders.map(watchRowOf), alert: cue && { count: cue.count, ...WATCH_ALERTS[cue.name] } };
+}
