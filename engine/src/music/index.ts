@@ -1,1 +1,3 @@
+export { searchLocalSongs } from './localCatalogue';
+export { createPackMusic } from './packMusic';
 export type * from './types';

@@ -1,14 +1,16 @@
 import type { EventReply, MusicChange, MusicState, PlaybackChange, QueueItem, RiderEvents, Song } from '@gcv/protocol';
-import type { Playability } from '../ports';
+import type { AudioOutput, Playability } from '../ports';
 
 export interface MusicView {
   /** The current song first. */
   queue: readonly QueueItem[];
+  /** False also while the pack plays on and this phone alone is paused, so that every surface offers Play. */
   playing: boolean;
   /** Where the song stood when this view was made. While it plays, a view is made at least once a second. */
   positionMs: number;
   lowered: boolean;
-  playability: Playability;
+  /** `pausedHere`: the earbuds came out, or a pause could not reach the pack. Play undoes it. */
+  playability: Playability | 'pausedHere';
 }
 
 /** What the music needs from the ride's link. */
@@ -28,10 +30,10 @@ export interface PackMusic {
   setEnabled(enabled: boolean): void;
   /** A phone call or an interruption holds this phone's music, and nobody else's. */
   setHeld(held: boolean): void;
-  /** True while a remote rider is heard speaking or an announcement plays. Cheap to repeat. */
+  /** True while a remote rider is heard speaking or an announcement plays. Lapses unless repeated with each block. */
   setDuckWanted(wanted: boolean): void;
   /** The output changed or the device restarted, so the system may have forgotten the duck. */
-  onRouteChange(): void;
+  onRouteChange(output: AudioOutput): void;
   /** Adds the next 10 ms of the music that we own, already ducked. */
   mixInto(block: Float32Array, playsAtMs: number): void;
   /** The same object until something in it changes. */

@@ -1,0 +1,151 @@
+import type { EventReply, PlaybackChange, QueueItem } from '@gcv/protocol';
+import type { AudioOutput, Cancel, Clock, MusicPlayer, SystemDuck } from '../ports';
+import { Ducker } from './ducker';
+import { isLocalSong } from './localCatalogue';
+import { LocalPlayer } from './localPlayer';
+import { PlayerSync } from './playerSync';
+import type { PlayerGoal } from './riderCommands';
+import { SharedQueue } from './sharedQueue';
+import type { MusicLink, MusicView, PackMusic } from './types';
+
+interface MusicPorts {
+  clock: Clock;
+  appleMusic?: MusicPlayer | undefined;
+  systemDuck: SystemDuck;
+}
+
+const VIEW_EVERY_MS = 1000;
+/** Enough for a run of quick presses on the earbuds. */
+const LINED_UP_SONGS = 5;
+
+/** `onChange` is called whenever `view()` has changed, and never before this returns or after `dispose`. */
+export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: () => void): PackMusic {
+  const { clock } = ports;
+  let enabled = true;
+  let held = false;
+  let pausedHere = false;
+  let disposed = false;
+  let output: AudioOutput = 'speaker';
+  let cancelTick: Cancel | undefined;
+
+  const shared = new SharedQueue(link, refresh);
+  const ducker = new Ducker(clock, ports.systemDuck, publish);
+  const localPlayer = new LocalPlayer(clock);
+  const localSync = follow(localPlayer, isLocalSong);
+  const appleSync = ports.appleMusic && follow(ports.appleMusic, (song) => !isLocalSong(song));
+  const syncs = appleSync ? [localSync, appleSync] : [localSync];
+  let view = makeView();
+
+  function follow(player: MusicPlayer, plays: (song: QueueItem) => boolean): PlayerSync {
+    return new PlayerSync(clock, player, {
+      goal: () => goalFor(plays),
+      onRiderCommand: async (change) => held || control(change),
+      // Music that was private does not carry on from the loudspeaker.
+      onPausedBySystem: () => setPausedHere(output === 'speaker' && !held),
+      onPlayability: publish,
+    });
+  }
+
+  function goalFor(plays: (song: QueueItem) => boolean): PlayerGoal | null {
+    const [current, ...next] = shared.items.slice(0, 1 + LINED_UP_SONGS);
+    if (disposed || !enabled || !current || !plays(current)) return null;
+    const otherPlayersTurn = next.findIndex((song) => !plays(song));
+    return {
+      songs: [current, ...(otherPlayersTurn < 0 ? next : next.slice(0, otherPlayersTurn))],
+      playing: shared.playback.playing && !held && !pausedHere,
+      positionMs: shared.positionMs(),
+      version: shared.playback.version,
+    };
+  }
+
+  function playability(): MusicView['playability'] {
+    const [current] = shared.items;
+    if (!current || !enabled) return 'playable';
+    if (pausedHere) return 'pausedHere';
+    return (isLocalSong(current) ? localSync : appleSync)?.playability ?? 'unsupportedDevice';
+  }
+
+  function makeView(): MusicView {
+    const [current] = shared.items;
+    return {
+      queue: shared.items,
+      playing: shared.playback.playing && !pausedHere,
+      positionMs: current ? Math.round(Math.min(current.durationMs, shared.positionMs())) : 0,
+      lowered: ducker.lowered,
+      playability: playability(),
+    };
+  }
+
+  function publish(): void {
+    cancelTick?.();
+    if (disposed) return;
+    if (shared.playback.playing)
+      cancelTick = clock.after(VIEW_EVERY_MS - (shared.positionMs() % VIEW_EVERY_MS) + 1, publish);
+    const next = makeView();
+    if ((Object.keys(next) as (keyof MusicView)[]).every((key) => next[key] === view[key])) return;
+    view = next;
+    onChange();
+  }
+
+  function refresh(): void {
+    pausedHere &&= shared.playback.playing;
+    for (const sync of syncs) sync.nudge();
+    publish();
+  }
+
+  function setPausedHere(paused: boolean): void {
+    pausedHere = paused;
+    refresh();
+  }
+
+  function disturb(): void {
+    for (const sync of syncs) sync.noteDisturbance();
+    refresh();
+  }
+
+  async function control(change: PlaybackChange): Promise<EventReply> {
+    if (change.action === 'play' && pausedHere) {
+      setPausedHere(false);
+      return { ok: true };
+    }
+    const reply = await shared.write(change);
+    // A rider with no signal who wants quiet still gets it.
+    if (change.action === 'pause' && !reply.ok && reply.code === 'unavailable') setPausedHere(true);
+    return reply;
+  }
+
+  return {
+    replace: (state) => shared.replace(state),
+    apply: (change) => shared.apply(change),
+    add: (itemId, song) => link.request('queue:add', { itemId, song }),
+    control,
+    setEnabled(next) {
+      if (next === enabled) return;
+      enabled = next;
+      setPausedHere(false);
+    },
+    setHeld(next) {
+      if (next === held) return;
+      held = next;
+      if (held) ducker.setWanted(false);
+      disturb();
+    },
+    setDuckWanted: (wanted) => ducker.setWanted(wanted && !held && !disposed),
+    onRouteChange(next) {
+      if (output === 'speaker' && next === 'headphones') pausedHere = false;
+      output = next;
+      ducker.reassert();
+      disturb();
+    },
+    mixInto(block, playsAtMs) {
+      localPlayer.setVolume(ducker.nextGain());
+      localPlayer.mixInto(block, playsAtMs);
+    },
+    view: () => view,
+    dispose() {
+      disposed = true;
+      ducker.setWanted(false);
+      refresh();
+    },
+  };
+}
