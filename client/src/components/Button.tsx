@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
+import { TONE_INKS } from '../theme/tones';
+import { usePalette } from '../theme/usePalette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { ground: 'bg-primary', tone: 'onFill' },
+  secondary: { ground: 'border border-outline', tone: 'ink' },
+  danger: { ground: 'border border-danger-ink', tone: 'danger' },
+  link: { ground: '', tone: 'primary' },
+} as const;
+
+interface Props {
+  title: string;
+  /** For a screen reader, where the title alone is ambiguous. It starts with the title: "Approve Sam". */
+  label?: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  busy?: boolean;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function Button({ title, label, onPress, variant = 'primary', icon, busy, disabled, className = '' }: Props) {
+  const { ground, tone } = VARIANTS[variant];
+  const palette = usePalette();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label ?? title}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`min-h-14 min-w-14 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-70 ${ground} ${disabled ? 'opacity-50' : ''} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[TONE_INKS[tone]]} />
+      ) : (
+        icon && <Icon icon={icon} tone={tone} size={20} />
+      )}
+      <Text variant="strong" tone={tone} className="shrink text-center">
+        {title}
+      </Text>
+    </Pressable>
+  );
+}

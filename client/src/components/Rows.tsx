@@ -1,0 +1,68 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '../theme/tones';
+import { onSpaceKey } from '../utils/keyboard';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ROW = 'min-h-14 flex-row items-center gap-3 bg-surface px-4 py-3';
+
+interface Words {
+  title: string;
+  hint?: string | undefined;
+  tone?: Tone;
+}
+
+function RowWords({ title, hint, tone = 'ink' }: Words) {
+  return (
+    <View className="flex-1">
+      <Text tone={tone} className="font-semibold">
+        {title}
+      </Text>
+      {hint && (
+        <Text variant="detail" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function Row({ children, ...words }: Words & { children?: ReactNode }) {
+  return (
+    <View className={ROW}>
+      <RowWords {...words} />
+      {children}
+    </View>
+  );
+}
+
+export function LinkRow({ onPress, ...words }: Words & { onPress(): void }) {
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={`${ROW} active:bg-input`}>
+      <RowWords {...words} />
+      <Icon icon={ChevronRight} tone="muted" size={20} />
+    </Pressable>
+  );
+}
+
+/** The whole row is the switch, because the system's own is too small for a glove. */
+export function SwitchRow({ value, onChange, ...words }: Words & { value: boolean; onChange(value: boolean): void }) {
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      {...onSpaceKey(() => onChange(!value))}
+      className={`${ROW} active:bg-input`}
+    >
+      <RowWords {...words} />
+      <View
+        className={`h-8 w-14 justify-center rounded-full border-2 px-0.5 ${value ? 'items-end border-primary bg-primary' : 'items-start border-outline bg-page'}`}
+      >
+        <View className={`h-6 w-6 rounded-full ${value ? 'bg-on-fill' : 'bg-outline'}`} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,17 @@
+import type { SessionPorts } from '@gcv/engine';
+import { serverUrl } from '../api/serverUrl';
+import { haptics } from '../services/haptics';
+import { push } from '../services/push';
+import { rideStorage } from '../services/rideStorage';
+import { speech } from '../services/speech';
+import { readToken } from '../services/token';
+
+/** The ports that a phone and a browser fill in the same way. */
+export const appPorts: Pick<SessionPorts, 'serverUrl' | 'readToken' | 'haptics' | 'speech' | 'push' | 'storage'> = {
+  serverUrl,
+  readToken,
+  haptics,
+  speech,
+  push,
+  storage: rideStorage,
+};

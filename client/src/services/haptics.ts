@@ -1,0 +1,26 @@
+import type { Cue, Haptics } from '@gcv/engine';
+import {
+  ImpactFeedbackStyle as Impact,
+  NotificationFeedbackType as Notification,
+  impactAsync,
+  notificationAsync,
+  selectionAsync,
+} from 'expo-haptics';
+
+// One system effect a cue: a pattern of several would need timers, which stop while the phone is locked.
+const EFFECTS: Record<Cue, () => Promise<void>> = {
+  live: () => notificationAsync(Notification.Success),
+  muted: () => impactAsync(Impact.Heavy),
+  unmuted: () => impactAsync(Impact.Rigid),
+  signalLost: () => notificationAsync(Notification.Warning),
+  signalBack: () => impactAsync(Impact.Light),
+  microphoneFailed: () => notificationAsync(Notification.Error),
+  request: () => impactAsync(Impact.Medium),
+  host: selectionAsync,
+  ended: () => impactAsync(Impact.Soft),
+};
+
+export const haptics: Haptics = {
+  // A device with no motor still plays the cue's tone.
+  play: (cue) => void EFFECTS[cue]().catch(() => {}),
+};

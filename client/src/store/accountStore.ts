@@ -1,0 +1,37 @@
+import { accountSchema, type Account, type SignedIn } from '@gcv/protocol';
+import { create } from 'zustand';
+import { readToken, writeToken } from '../services/token';
+import { storedValue } from './storedValue';
+
+interface AccountState {
+  status: 'starting' | 'signedOut' | 'signedIn';
+  /** The server's last answer, which stands while there is no network. */
+  account: Account | null;
+}
+
+const stored = storedValue('account', 1, accountSchema.nullable());
+
+export const useAccountStore = create<AccountState>(() => ({ status: 'starting', account: null }));
+
+export async function loadAccount() {
+  const [token, account] = await Promise.all([readToken(), stored.load()]);
+  useAccountStore.setState(token ? { status: 'signedIn', account } : { status: 'signedOut' });
+}
+
+export function setAccount(account: Account | null) {
+  useAccountStore.setState({ account });
+  // Only a copy for starting offline: the server still has the account if this fails.
+  stored.save(account).catch(() => {});
+}
+
+export async function rememberSignIn({ token, ...account }: SignedIn) {
+  await writeToken(token);
+  setAccount(account);
+  useAccountStore.setState({ status: 'signedIn' });
+}
+
+export async function forgetSignIn() {
+  useAccountStore.setState({ status: 'signedOut' });
+  setAccount(null);
+  await writeToken(null);
+}

@@ -1,0 +1,12 @@
+import type { Snapshot } from '@gcv/engine';
+import { create } from 'zustand';
+import { rideSession } from '../runtime/session';
+
+/** The session's latest snapshot. The ride itself lives outside React; change it with `rideSession.dispatch`. */
+export const useRide = create<Snapshot>((set) => {
+  rideSession.subscribe((snapshot) => set(snapshot, true));
+  return rideSession.snapshot();
+});
+
+/** Has a seat in a ride, or is waiting for one. */
+export const isInRide = ({ phase }: Snapshot) => phase === 'riding' || phase === 'waiting';

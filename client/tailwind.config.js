@@ -1,0 +1,24 @@
+const { spacing } = require('tailwindcss/defaultTheme');
+const { PALETTES } = require('./src/theme/palette');
+
+const mapEntries = (object, change) => Object.fromEntries(Object.entries(object).map(change));
+const kebab = (name) => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+const variables = (palette) => mapEntries(palette, ([name, colour]) => [`--${kebab(name)}`, colour]);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./{app,src}/**/*.tsx', './src/theme/*.ts'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    // In points, so that a browser's large text grows the text alone, as a phone's does.
+    spacing: mapEntries(spacing, ([step, size]) => [step, size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size]),
+    extend: { colors: mapEntries(PALETTES.light, ([name]) => [kebab(name), `var(--${kebab(name)})`]) },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': variables(PALETTES.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(PALETTES.dark) },
+      }),
+  ],
+};
