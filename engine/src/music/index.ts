@@ -1,3 +1,3 @@
-export { searchLocalSongs } from './localCatalogue';
+export { searchLocalSongs, withTestTone } from './localCatalogue';
 export { createPackMusic } from './packMusic';
 export type * from './types';

@@ -32,3 +32,8 @@ export function searchLocalSongs(text: string): Song[] {
   if (words.length === 0) return [];
   return CATALOGUE.filter(({ title, artist }) => words.every((word) => fold(`${title} ${artist}`).includes(word)));
 }
+
+/** Beside a real catalogue, the test tone is found by its exact name and the silent songs not at all. */
+export function withTestTone(text: string, songs: Song[]): Song[] {
+  return fold(text) === fold(TEST_TONE.title) ? [TEST_TONE, ...songs] : songs;
+}

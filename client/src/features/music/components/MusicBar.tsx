@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useRide } from '../../../store/rideStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { SILENCE_WORDS } from '../words';
+import { PlayButton, SkipButton } from './PlaybackButtons';
+
+export function MusicBar() {
+  const song = useRide(({ music }) => music.queue[0]);
+  const lowered = useRide(({ music }) => music.lowered);
+  const playability = useRide(({ music }) => music.playability);
+  const playsHere = useSettingsStore(({ settings }) => settings.playPackMusic);
+  const silence = playability === 'playable' ? undefined : SILENCE_WORDS[playability].title;
+
+  let detail = song ? song.artist : 'Add one in the queue';
+  if (song && !playsHere) detail = 'Off on this phone';
+  // Other apps' music is lowered too, so this shows with no song of the pack's.
+  if (lowered) detail = 'Music lowered';
+
+  return (
+    <View
+      role="group"
+      aria-label="Music"
+      className="flex-row items-center rounded-2xl border border-line bg-surface pl-3"
+    >
+      <View className="flex-1">
+        {silence ? (
+          <Text variant="caption" tone="warning" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+            {silence}
+          </Text>
+        ) : (
+          <>
+            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {song?.title ?? 'No song yet'}
+            </Text>
+            <Text variant="detail" tone={lowered ? 'primary' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {detail}
+            </Text>
+          </>
+        )}
+      </View>
+      {song && <PlayButton />}
+      {song && <SkipButton />}
+      <IconButton label="Queue" icon={ListMusic} onPress={() => router.push('/queue')} />
+    </View>
+  );
+}

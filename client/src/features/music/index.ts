@@ -1,0 +1,2 @@
+export { MusicBar } from './components/MusicBar';
+export { QueueScreen } from './components/QueueScreen';
