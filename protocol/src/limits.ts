@@ -1,6 +1,8 @@
 /** Every size and rate that the server refuses past. Each is well above what riders really bring. */
 export const LIMITS = {
   httpBodyBytes: 16_384,
+  /** To send a whole request. */
+  httpRequestMs: 30_000,
   socketMessageBytes: 8192,
   /** Arrays and objects within one another. The deepest real message, a snapshot, has five levels. */
   socketMessageDepth: 8,
@@ -17,4 +19,14 @@ export const LIMITS = {
   binaryMessages: { perSecond: 100, burst: 400 },
   /** Per socket. */
   events: { perSecond: 20, burst: 100 },
+  /** HTTP, counted in fixed windows. One IP address may be a whole club on a café's Wi-Fi. */
+  rates: {
+    signInCallsPerIp: { count: 600, windowMs: 600_000 },
+    codesPerIp: { count: 200, windowMs: 600_000 },
+    codesPerAddress: { count: 10, windowMs: 3_600_000 },
+    codesPerAddressDaily: { count: 30, windowMs: 86_400_000 },
+    callsPerAccount: { count: 600, windowMs: 60_000 },
+    songSearchesPerAccount: { count: 120, windowMs: 60_000 },
+    familyCodesPerAccount: { count: 30, windowMs: 3_600_000 },
+  },
 } as const;

@@ -1,0 +1,93 @@
+import { createPrivateKey, type KeyObject } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { searchLocalSongs, withTestTone } from '@gcv/engine';
+import { songSchema, type Song } from '@gcv/protocol';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
+import type { ServerContext } from '../context';
+import { ApiError, StartupError } from '../errors';
+
+/** The most that Apple gives at once. */
+const PAGE_SIZE = 25;
+const MAX_PAGES = 2;
+/** Both pages fit inside the app's own 10 s. */
+const PAGE_TIMEOUT_MS = 4000;
+const TOKEN_LIFE_S = 24 * 3600;
+
+/** With no match, Apple leaves `songs` out. A song that is not yet released has no duration. */
+const pageSchema = z.object({
+  results: z.object({
+    songs: z
+      .object({
+        next: z.string().optional(),
+        data: z.array(z.object({ id: z.string(), attributes: z.record(z.string(), z.unknown()).default({}) })),
+      })
+      .default({ data: [] }),
+  }),
+});
+
+export type SongSearch = (text: string) => Promise<Song[]>;
+
+function readKey(path: string): KeyObject {
+  try {
+    const key = createPrivateKey(readFileSync(path));
+    if (key.asymmetricKeyDetails?.namedCurve === 'prime256v1') return key;
+  } catch {
+    // Missing, unreadable or not a key: the remedy is the same.
+  }
+  throw new StartupError('MUSICKIT_KEY_FILE must be the path of a readable MusicKit key (.p8).');
+}
+
+/** Apple Music when the operator has set a MusicKit key, and the built-in catalogue otherwise. */
+export function createSongSearch({ config, clock, logger }: ServerContext): SongSearch {
+  if (!config.MUSICKIT_KEY_FILE) return async (text) => searchLocalSongs(text);
+  const key = readKey(config.MUSICKIT_KEY_FILE);
+  let token = { text: '', issuedAtS: -Infinity };
+
+  function developerToken(): string {
+    const nowS = Math.floor(clock.nowMs() / 1000);
+    if (nowS - token.issuedAtS > TOKEN_LIFE_S / 2) {
+      const claims = { iss: config.MUSICKIT_TEAM_ID, iat: nowS, exp: nowS + TOKEN_LIFE_S };
+      token = { text: jwt.sign(claims, key, { algorithm: 'ES256', keyid: config.MUSICKIT_KEY_ID }), issuedAtS: nowS };
+    }
+    return token.text;
+  }
+
+  async function fetchPage(term: string, offset: number) {
+    const url = new URL(`/v1/catalog/${config.MUSICKIT_STOREFRONT}/search`, config.MUSICKIT_API_URL);
+    url.search = String(new URLSearchParams({ term, types: 'songs', limit: `${PAGE_SIZE}`, offset: `${offset}` }));
+    const response = await fetch(url, {
+      headers: { Authorization: `Bearer ${developerToken()}` },
+      signal: AbortSignal.timeout(PAGE_TIMEOUT_MS),
+    });
+    const body = await response.text();
+    if (response.ok) return pageSchema.parse(JSON.parse(body)).results.songs;
+    const advice = [401, 403].includes(response.status) ? ': check the MUSICKIT_ settings' : '';
+    throw new Error(`Apple Music answered ${response.status}${advice}`, { cause: response.status });
+  }
+
+  return async (text) => {
+    const songs = new Map<string, Song>();
+    try {
+      // Apple's `next` link drops the page size, so it only tells us that there is more.
+      for (let page = 0, hasMore = true; hasMore && page < MAX_PAGES; page++) {
+        const { data, next } = await fetchPage(text, page * PAGE_SIZE);
+        for (const { id, attributes } of data) {
+          const { name: title, artistName: artist, durationInMillis: durationMs } = attributes;
+          const song = songSchema.safeParse({ catalogSongId: id, title, artist, durationMs }).data;
+          if (song) songs.set(id, song);
+        }
+        hasMore = next !== undefined;
+      }
+    } catch (err) {
+      logger.warn({ err }, 'A song search failed');
+      // Never a 401 of our own, which would sign the rider out.
+      if (songs.size === 0) {
+        throw (err as Error).cause === 429
+          ? new ApiError('rate_limited', { message: 'Apple Music is busy. Wait a moment and try again' })
+          : new ApiError('unavailable', { message: 'Apple Music cannot be searched right now. Try again' });
+      }
+    }
+    return withTestTone(text, [...songs.values()]);
+  };
+}
