@@ -1,6 +1,7 @@
 /** The product's behaviour, in numbers. Sizes and rates that only guard the server are in `limits.ts`. */
 
 const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 
 export const AUDIO = {
   sampleRateHz: 48_000,
@@ -54,6 +55,10 @@ export const ACCOUNT = {
   codeLifeMs: 10 * MINUTE_MS,
   codeTries: 5,
   codeResendMs: 30_000,
+  /** A session lapses once it has gone unused this long: more than a winter. */
+  sessionIdleMs: 365 * DAY_MS,
+  trialDays: 7,
+  familyCodeLifeMs: 7 * DAY_MS,
   /** The payer included. */
   familySize: 6,
 } as const;

@@ -1,0 +1,36 @@
+import { ACCOUNT, type SignedIn } from '@gcv/protocol';
+import type { ServerContext } from '../context';
+import { ApiError } from '../errors';
+import type { Controllers } from '../routes/api.routes';
+import { readAccount, type AccountRides } from '../services/account.service';
+import { issueNonce, redeemAppleToken } from '../services/apple.service';
+import { redeemCode, sendCode } from '../services/code.service';
+import { openSession } from '../services/session.service';
+import { findOrCreateUser } from '../services/user.service';
+
+export function signInControllers(context: ServerContext, rides: AccountRides): Controllers {
+  const signIn = async (userId: string): Promise<SignedIn> => ({
+    token: await openSession(context, userId),
+    ...(await readAccount(context, rides, userId)),
+  });
+  const apple = () => {
+    if (!context.apple) throw new ApiError('not_found', { message: 'This server does not offer Sign in with Apple' });
+    return context.apple;
+  };
+
+  return {
+    async sendCode({ email }) {
+      await sendCode(context, email);
+      return { resendAfterMs: ACCOUNT.codeResendMs };
+    },
+    async verifyCode({ email, code }) {
+      await redeemCode(context, email, code);
+      return signIn(await findOrCreateUser(context.db, email, context.clock.nowMs()));
+    },
+    async appleNonce() {
+      apple();
+      return { nonce: await issueNonce(context) };
+    },
+    appleSignIn: async (input) => signIn(await redeemAppleToken(context, apple(), input)),
+  };
+}

@@ -1,0 +1,16 @@
+import type { ServerContext } from '../context';
+import type { Controllers } from '../routes/api.routes';
+
+export function statusControllers({ config, db, apple }: ServerContext): Controllers {
+  return {
+    async health() {
+      await db.query('SELECT 1');
+      return { status: 'ok' };
+    },
+    config: () => ({
+      termsUrl: config.TERMS_URL ?? null,
+      privacyUrl: config.PRIVACY_URL ?? null,
+      appleSignIn: apple !== undefined,
+    }),
+  };
+}

@@ -1,0 +1,86 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import { ApiError, startupStep } from '../errors';
+
+/** Well inside the app's own time-out, so that a rider is told "not available" and not left waiting. */
+const DATABASE_TIMEOUT_MS = 4000;
+const MIGRATIONS_DIR = fileURLToPath(new URL('migrations', import.meta.url));
+/** SQLSTATE classes: connection lost, out of resources, shutting down. */
+const OUTAGE_STATES = /^(08|53|57)/;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export interface Queryable {
+  /** Rejects with `unavailable` while the database is away. */
+  query<Row = unknown>(sql: string, params?: unknown[]): Promise<Row[]>;
+}
+
+export interface Database extends Queryable {
+  /** Inside, use `tx` alone: the embedded database has one connection, and the transaction holds it. */
+  transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const ignore = () => undefined;
+const unavailable = (cause: unknown) => new ApiError('unavailable', { cause });
+
+function migrate(pool: pg.Pool): Promise<void> {
+  return startupStep('Cannot open the database', async () => {
+    const dbClient = await pool.connect();
+    await runner({
+      dbClient,
+      dir: MIGRATIONS_DIR,
+      direction: 'up',
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      // Servers that start together take turns, and all but the first find nothing to do.
+      advisoryLockMode: 'wait',
+      log: ignore,
+    }).finally(() => dbClient.release());
+  });
+}
+
+/** Connects, and brings the tables up to date. */
+export async function openDatabase(options: pg.PoolConfig): Promise<Database> {
+  const pool = new pg.Pool({ connectionTimeoutMillis: DATABASE_TIMEOUT_MS, keepAlive: true, ...options });
+  // A lost connection fails its query and leaves the pool; unheard, its event would also end the process.
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  await migrate(pool).catch(async (error: unknown) => {
+    await pool.end();
+    throw error;
+  });
+
+  async function withConnection<Result>(work: (connection: Queryable) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect().catch((error: unknown) => Promise.reject(unavailable(error)));
+    let outage: ApiError | undefined;
+    async function query<Row>(text: string, values: unknown[] = []): Promise<Row[]> {
+      if (outage) throw outage;
+      const statement = { text, values, query_timeout: DATABASE_TIMEOUT_MS };
+      try {
+        return (await client.query(statement)).rows as Row[];
+      } catch (error) {
+        if (error instanceof pg.DatabaseError && !OUTAGE_STATES.test(error.code ?? '')) throw error;
+        throw (outage = unavailable(error));
+      }
+    }
+    return work({ query }).finally(() => client.release(outage));
+  }
+
+  return {
+    query: (sql, params) => withConnection((connection) => connection.query(sql, params)),
+    transaction: (work) =>
+      withConnection(async (tx) => {
+        await tx.query('BEGIN');
+        try {
+          const result = await work(tx);
+          await tx.query('COMMIT');
+          return result;
+        } catch (error) {
+          await tx.query('ROLLBACK');
+          throw error;
+        }
+      }),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,36 @@
+import cors from 'cors';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+import { isProduction } from '../config/env';
+import type { ServerContext } from '../context';
+
+/** With several servers, a ride's socket may be on a sibling whose name this one does not know. */
+function siblingSockets({ config, url }: ServerContext): string[] {
+  if (!config.REDIS_URL) return [];
+  return (config.SERVER_URL ?? url).startsWith('https:') ? ['wss:'] : ['wss:', 'ws:'];
+}
+
+export const safetyHeaders = (context: ServerContext): RequestHandler[] => [
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // React Native for Web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'"],
+        connectSrc: ["'self'", ...siblingSockets(context)],
+        // Safari would apply it on loopback too, where there is no TLS to move to.
+        upgradeInsecureRequests: null,
+      },
+    },
+    // With the default opener policy, this allows the shared memory that audio travels through.
+    crossOriginEmbedderPolicy: true,
+    strictTransportSecurity: isProduction(context.config) && { includeSubDomains: false },
+  }),
+  cors({ origin: context.config.CORS_ORIGINS, exposedHeaders: ['Retry-After'], maxAge: 3600 }),
+];
+
+export const neverCache: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};

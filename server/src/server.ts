@@ -1,0 +1,80 @@
+import { fileURLToPath } from 'node:url';
+import { systemClock } from '@gcv/adapters/systemClock';
+import type { Clock } from '@gcv/engine';
+import type { DestinationStream } from 'pino';
+import { createApp } from './app';
+import type { Config } from './config/env';
+import { createLogger } from './config/logger';
+import { connectRedis } from './config/redis';
+import type { ServerContext } from './context';
+import { openDatabase, type Database } from './db/database';
+import { openEmbeddedDatabase } from './db/embedded';
+import { listen } from './listener';
+import { createRides } from './rides';
+import { createAppleGateway } from './services/apple-gateway.service';
+import { createCodeMailer } from './services/mail.service';
+import { createRateLimiter } from './services/rate-limit.service';
+import { loadSecret } from './services/secret.service';
+
+const BUILT_WEB_DIR = fileURLToPath(new URL('../../client/dist', import.meta.url));
+
+/** The server's ties to the world, for a caller that brings its own. */
+export interface Surroundings {
+  clock?: Clock;
+  /** Takes the log and printed sign-in codes. */
+  output?: DestinationStream;
+  openStorage?: (config: Config) => Promise<Database>;
+  appleUrl?: string;
+}
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  /** Sends riders away, lets calls in progress finish, then closes the database. Safe to call twice. */
+  close(): Promise<void>;
+}
+
+const openConfiguredStorage = ({ DATABASE_URL, DATA_DIR }: Config) =>
+  DATABASE_URL ? openDatabase({ connectionString: DATABASE_URL }) : openEmbeddedDatabase(DATA_DIR);
+
+export async function startServer(config: Config, surroundings: Surroundings = {}): Promise<RunningServer> {
+  const { clock = systemClock, output = process.stdout, openStorage = openConfiguredStorage } = surroundings;
+  const logger = createLogger(config.LOG_LEVEL, output);
+  const apple = await createAppleGateway(config, clock, surroundings.appleUrl);
+  // The port comes before the slow steps, so that a second server hears of the first at once.
+  const listener = await listen(config);
+
+  const opened: Partial<Pick<ServerContext, 'db' | 'redis'>> & { rides?: { close(): unknown } } = {};
+  let closing: Promise<void> | undefined;
+  const close = () =>
+    (closing ??= (async () => {
+      await opened.rides?.close();
+      await listener.close();
+      opened.redis?.disconnect();
+      await opened.db?.close();
+    })());
+
+  try {
+    const db = (opened.db = await openStorage(config));
+    const redis = (opened.redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, logger) : undefined);
+    const context: ServerContext = {
+      config,
+      url: listener.url,
+      db,
+      clock,
+      logger,
+      redis,
+      apple,
+      limitRate: createRateLimiter(clock, redis),
+      secret: await loadSecret(db),
+      mailCode: createCodeMailer(config, output),
+    };
+    const rides = (opened.rides = await createRides(context));
+    listener.serve(createApp(context, rides, config.WEB_DIR ?? BUILT_WEB_DIR));
+    await rides.attach(listener.httpServer);
+    return { url: listener.url, context, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

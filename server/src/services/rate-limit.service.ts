@@ -1,0 +1,37 @@
+import type { Clock } from '@gcv/engine';
+import { LIMITS } from '@gcv/protocol';
+import type { Redis } from 'ioredis';
+import { RateLimiterMemory, RateLimiterRedis } from 'rate-limiter-flexible';
+import { ApiError } from '../errors';
+
+export type RateName = keyof typeof LIMITS.rates;
+
+/** Counts one use of a rate by `who`, and rejects with `rate_limited` past it. */
+export type RateLimiter = (rate: RateName, who: string) => Promise<void>;
+
+/** Counts are shared through Redis when there is one; while it is away, each server counts for itself. */
+export function createRateLimiter(clock: Clock, redis: Redis | undefined): RateLimiter {
+  const counters = new Map(
+    Object.entries(LIMITS.rates).map(([rate, { count, windowMs }]) => {
+      const options = { keyPrefix: `rate:${rate}`, points: count, duration: windowMs / 1000 };
+      const local = new RateLimiterMemory(options);
+      return [rate, redis ? new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: local }) : local];
+    }),
+  );
+
+  return async (rate, who) => {
+    const { count, windowMs } = LIMITS.rates[rate];
+    const nowMs = clock.nowMs();
+    // With the window in the key, windows follow our clock and not the library's.
+    const { consumedPoints } = await counters.get(rate)!.penalty(`${who}:${Math.floor(nowMs / windowMs)}`);
+    if (consumedPoints > count) throw tooSoon(windowMs - (nowMs % windowMs));
+  };
+}
+
+/** A refusal that says how long to wait. */
+export function tooSoon(retryAfterMs: number): ApiError {
+  const seconds = Math.ceil(retryAfterMs / 1000);
+  const [amount, unit] = seconds < 60 ? [seconds, 'second'] : [Math.ceil(seconds / 60), 'minute'];
+  const wait = new Intl.RelativeTimeFormat('en').format(amount, unit as Intl.RelativeTimeFormatUnit);
+  return new ApiError('rate_limited', { message: `Too many tries. Try again ${wait}`, retryAfterMs });
+}

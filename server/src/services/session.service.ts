@@ -1,0 +1,47 @@
+import { ACCOUNT } from '@gcv/protocol';
+import jwt from 'jsonwebtoken';
+import type { ServerContext } from '../context';
+import { ApiError } from '../errors';
+
+/** Use is noted this seldom, so that nearly every call only reads. */
+const NOTE_USE_EVERY_MS = 86_400_000;
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+export async function openSession({ db, clock, secret }: ServerContext, userId: string): Promise<string> {
+  const [session] = await db.query<{ id: string }>(
+    `WITH lapsed AS (DELETE FROM sessions WHERE user_id = $1 AND last_used_at <= $3)
+     INSERT INTO sessions (user_id, last_used_at) VALUES ($1, $2) RETURNING id`,
+    [userId, new Date(clock.nowMs()), new Date(clock.nowMs() - ACCOUNT.sessionIdleMs)],
+  );
+  return jwt.sign({ jti: session!.id }, secret, { algorithm: 'HS256', noTimestamp: true });
+}
+
+function sessionIdIn({ secret }: ServerContext, token: string): string | undefined {
+  try {
+    return (jwt.verify(token, secret, { algorithms: ['HS256'] }) as jwt.JwtPayload).jti;
+  } catch {
+    throw new ApiError('signed_out');
+  }
+}
+
+/** Who holds this token. Rejects with `signed_out`, or with `unavailable` while the database is away. */
+export async function authenticate(context: ServerContext, token: string): Promise<Caller> {
+  const { db, clock } = context;
+  const [session] = await db.query<{ id: string; user_id: string; last_used_at: Date }>(
+    'SELECT id, user_id, last_used_at FROM sessions WHERE id = $1 AND last_used_at > $2',
+    [sessionIdIn(context, token), new Date(clock.nowMs() - ACCOUNT.sessionIdleMs)],
+  );
+  if (!session) throw new ApiError('signed_out');
+  if (clock.nowMs() - session.last_used_at.getTime() >= NOTE_USE_EVERY_MS) {
+    await db.query('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [session.id, new Date(clock.nowMs())]);
+  }
+  return { userId: session.user_id, sessionId: session.id };
+}
+
+export async function dropSession({ db }: ServerContext, sessionId: string): Promise<void> {
+  await db.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}

@@ -1,0 +1,3 @@
+export * from './apiCaller';
+export * from './storage';
+export * from './testServer';
