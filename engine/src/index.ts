@@ -1,6 +1,5 @@
 export type * from './ports';
 export * from './hub';
-export * from './link';
 export * from './music';
 export * from './session';
 export * from './voice';

@@ -16,8 +16,8 @@ export const helloSchema = ownPresenceSchema.extend({
   rideId: id,
   /** New each time a phone enters a ride. */
   deviceId: id,
-  /** `enter` takes the seat from any other device; `resume` and `leave` yield to one. */
-  intent: z.enum(['enter', 'resume', 'leave']),
+  /** `enter` and `enterThenLeave` take the seat from any other device; `resume` and `leave` yield to one. */
+  intent: z.enum(['enter', 'resume', 'leave', 'enterThenLeave']),
 });
 export type Hello = z.infer<typeof helloSchema>;
 

@@ -1,0 +1,18 @@
+/** A token bucket. */
+export class RateLimit {
+  private tokens: number;
+
+  constructor(
+    private readonly limit: { perSecond: number; burst: number },
+    private refilledAtMs: number,
+  ) {
+    this.tokens = limit.burst;
+  }
+
+  allows(nowMs: number): boolean {
+    const earned = ((nowMs - this.refilledAtMs) * this.limit.perSecond) / 1000;
+    this.tokens = Math.min(this.limit.burst, this.tokens + earned) - 1;
+    this.refilledAtMs = nowMs;
+    return this.tokens >= 0;
+  }
+}

@@ -1,0 +1,29 @@
+import { AUDIO, decodePacket, encodePacket, setVoiceSlot, unwrapMs } from '@gcv/protocol';
+import type { Attendee } from './attendee';
+import type { Seats } from './seats';
+
+/** Handles one binary packet from a socket. False means that no app of ours would have sent it. */
+export function relayPacket(from: Attendee, bytes: Uint8Array, seats: Seats, nowMs: number): boolean {
+  const packet = decodePacket(bytes);
+  if (!packet || packet.kind === 'echo' || !from.packetRate.allows(nowMs)) return false;
+  const { seat } = from;
+  if (seat) seats.hear(seat, nowMs);
+
+  if (packet.kind === 'heartbeat') {
+    from.peer.sendPacket(encodePacket({ kind: 'echo', sentAtMs: packet.sentAtMs, serverNowMs: nowMs }));
+    return true;
+  }
+  if (packet.kind === 'receipt') {
+    from.window.acknowledge(packet.voiceCount);
+    return true;
+  }
+
+  from.window.noteReceived();
+  if (!seat || seat.presence.muted || seat.presence.onCall) return true;
+  if (Math.abs(nowMs - unwrapMs(packet.capturedAtMs, nowMs)) > AUDIO.maxFrameAgeMs) return true;
+  setVoiceSlot(bytes, seat.slot);
+  for (const { attendee } of seats.all) {
+    if (attendee && attendee !== from && attendee.window.admit(nowMs)) attendee.peer.sendPacket(bytes);
+  }
+  return true;
+}

@@ -1,0 +1,228 @@
+import { LINK } from '@gcv/protocol';
+import type {
+  CloseReason,
+  EventReply,
+  Hello,
+  OwnPresence,
+  Refusal,
+  RiderEventName,
+  RiderEvents,
+  ServerEvent,
+  VoiceFrame,
+} from '@gcv/protocol';
+import type { Cancel, Clock, NetworkMonitor, Transport } from '../ports';
+import { Timer } from '../timer';
+import { Channel, UNAVAILABLE } from './channel';
+import { ServerTime } from './serverTime';
+
+/** Long enough for TCP, TLS and the handshake over a poor cell. Later attempts get their whole retry delay. */
+const MIN_DIAL_MS = 4000;
+
+const FINAL_REFUSALS: Partial<Record<Refusal['code'], CloseReason>> = {
+  signed_out: 'signed_out',
+  not_member: 'not_member',
+  not_found: 'ended',
+  ride_ended: 'ended',
+};
+
+export type Signal = 'connecting' | 'connected' | 'reconnecting';
+export type LinkEnd = CloseReason | 'signal_lost';
+
+export interface LinkPorts {
+  serverUrl: string;
+  clock: Clock;
+  transport: Transport;
+  network: NetworkMonitor;
+}
+
+/** Which seat, and whether the server is known to have given it to this device. */
+export type SeatClaim = Pick<Hello, 'rideId' | 'deviceId'> & { admitted: boolean };
+
+export interface LinkListener {
+  onEvent?(event: ServerEvent): void;
+  onVoice?(frame: VoiceFrame): void;
+  onSignal?(): void;
+  /** Away for so long that the rider may have forgotten the microphone. Comes before the link carries voice again. */
+  onLongAbsence?(): void;
+  /** The last call. */
+  onEnd(reason: LinkEnd): void;
+}
+
+/** Keeps one phone connected to one ride: one socket at a time, replaced whenever it closes or goes quiet. */
+export class RideLink {
+  signal: Signal = 'connecting';
+  private readonly serverTime = new ServerTime();
+  private readonly dialTimer: Timer;
+  private readonly silenceTimer: Timer;
+  private channel: Channel | null = null;
+  private token: string | null = null;
+  private serverUrl: string;
+  private failures = 0;
+  private aliveAtServerMs = Infinity;
+  private presence: OwnPresence = { muted: true };
+  private presenceSent = this.presence;
+  private leaving = false;
+  private ended = false;
+  private stopWatchingNetwork: Cancel = () => {};
+
+  constructor(
+    private readonly ports: LinkPorts,
+    readonly claim: SeatClaim,
+    private listener: LinkListener,
+  ) {
+    this.serverUrl = ports.serverUrl;
+    this.dialTimer = new Timer(ports.clock);
+    this.silenceTimer = new Timer(ports.clock);
+  }
+
+  get isOpen(): boolean {
+    return this.channel?.isOpen ?? false;
+  }
+
+  start(token: string | null): void {
+    if (this.ended) return;
+    if (token === null) return this.end('signed_out');
+    this.token = token;
+    this.stopWatchingNetwork = this.ports.network.onChange(() => this.redialNow());
+    this.awaitSilence();
+    this.dial();
+  }
+
+  /** Drops the present socket or attempt, which is bound to a network that may be gone, and starts afresh. */
+  redialNow(): void {
+    this.failures = 0;
+    this.dial();
+  }
+
+  /** From now on the link only delivers the leave, over this socket or in the handshake of a later one. */
+  leave(onEnd: LinkListener['onEnd']): void {
+    this.listener = { onEnd };
+    this.leaving = true;
+    if (!this.isOpen) return this.redialNow();
+    const { channel } = this;
+    void this.request('ride:leave', {}).then(({ ok }) => {
+      if (!ok && channel === this.channel) this.retryLater();
+    });
+  }
+
+  stop(): void {
+    this.ended = true;
+    this.stopWatchingNetwork();
+    this.silenceTimer.clear();
+    this.hangUp();
+  }
+
+  serverNowMs(): number {
+    return this.ports.clock.nowMs() + this.serverTime.offsetMs;
+  }
+
+  toLocalMs(serverMs: number): number {
+    return serverMs - this.serverTime.offsetMs;
+  }
+
+  /** Sent now if it can be, and in every later handshake. */
+  setPresence(presence: OwnPresence): void {
+    this.presence = presence;
+    const sent = this.presenceSent;
+    if (!this.isOpen || (sent.muted === presence.muted && sent.onCall === presence.onCall)) return;
+    this.presenceSent = presence;
+    this.channel?.emit('presence:set', presence);
+  }
+
+  sendSpeaking(speaking: boolean, atMs: number): void {
+    this.channel?.emit('presence:speak', { speaking, atMs: Math.round(atMs + this.serverTime.offsetMs) });
+  }
+
+  sendVoice(frame: Omit<VoiceFrame, 'slot'>): void {
+    this.channel?.sendVoice(frame);
+  }
+
+  request<Name extends RiderEventName>(name: Name, payload: RiderEvents[Name]): Promise<EventReply> {
+    return this.channel?.request(name, payload) ?? Promise.resolve(UNAVAILABLE);
+  }
+
+  private get retryDelayMs(): number {
+    return LINK.retryDelaysMs[Math.min(this.failures, LINK.retryDelaysMs.length - 1)]!;
+  }
+
+  private get intent(): Hello['intent'] {
+    if (this.leaving) return this.claim.admitted ? 'leave' : 'enterThenLeave';
+    return this.claim.admitted ? 'resume' : 'enter';
+  }
+
+  private dial(afterMove = false): void {
+    if (this.ended || this.token === null) return;
+    this.hangUp();
+    const { clock, transport } = this.ports;
+    const { rideId, deviceId } = this.claim;
+    const hello = { ...this.presence, token: this.token, rideId, deviceId, intent: this.intent };
+    this.presenceSent = this.presence;
+    this.dialTimer.set(Math.max(MIN_DIAL_MS, this.retryDelayMs), () => this.retryLater());
+    this.channel = new Channel({ clock, transport, serverTime: this.serverTime }, this.serverUrl, hello, {
+      onAlive: (serverNowMs) => this.noteAlive(serverNowMs),
+      onVoice: (frame) => this.listener.onVoice?.(frame),
+      onEvent: (event) =>
+        event.name === 'ride:close' ? this.end(event.payload.reason) : this.listener.onEvent?.(event),
+      onClose: (refusal) => {
+        const reason = refusal && FINAL_REFUSALS[refusal.code];
+        if (reason) return this.end(reason);
+        // Two servers that point at each other must not keep a phone dialling without a pause.
+        if (refusal?.code !== 'moved' || afterMove) return this.retryLater();
+        this.serverUrl = refusal.serverUrl;
+        this.dial(true);
+      },
+    });
+  }
+
+  private hangUp(): void {
+    this.dialTimer.clear();
+    this.channel?.close();
+    this.channel = null;
+  }
+
+  private retryLater(): void {
+    const failedDial = this.channel && !this.channel.isOpen ? this.channel : null;
+    // An attempt that hung has already done its waiting.
+    const waitedMs = failedDial ? this.ports.clock.nowMs() - failedDial.dialledAtMs : 0;
+    if (failedDial) this.serverUrl = this.ports.serverUrl;
+    this.hangUp();
+    this.dialTimer.set(this.retryDelayMs - waitedMs, () => this.dial());
+    this.failures++;
+  }
+
+  private noteAlive(serverNowMs: number): void {
+    // The server's clock also counts the time that this device spent asleep.
+    if (serverNowMs - this.aliveAtServerMs > LINK.returnsMutedAfterMs) this.listener.onLongAbsence?.();
+    this.aliveAtServerMs = serverNowMs;
+    this.claim.admitted = true;
+    this.failures = 0;
+    this.dialTimer.clear();
+    this.awaitSilence();
+    this.setPresence(this.presence);
+    this.setSignal('connected');
+  }
+
+  private awaitSilence(): void {
+    const { silenceTimer } = this;
+    silenceTimer.set(LINK.reconnectingAfterMs, () => {
+      silenceTimer.set(LINK.returnsMutedAfterMs - LINK.reconnectingAfterMs, () => {
+        silenceTimer.set(LINK.returnWindowMs - LINK.returnsMutedAfterMs, () => this.end('signal_lost'));
+        this.listener.onLongAbsence?.();
+      });
+      // After an outage TCP stays silent for seconds more, and a new socket does not.
+      if (this.isOpen) this.redialNow();
+      this.setSignal('reconnecting');
+    });
+  }
+
+  private setSignal(signal: Signal): void {
+    if (signal === this.signal) return;
+    this.signal = signal;
+    this.listener.onSignal?.();
+  }
+
+  private end(reason: LinkEnd): void {
+    this.stop();
+    this.listener.onEnd(reason);
+  }
+}
