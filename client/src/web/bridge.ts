@@ -1,0 +1,39 @@
+import type { AudioEvent, AudioStart, Command, Outcome, SessionPorts, Snapshot } from '@gcv/engine';
+
+/** Where the bundles of `worker.ts` and `worklet.ts` are served. */
+export const SCRIPT_FOLDER = '/audio';
+
+export const PROCESSORS = { microphone: 'microphone', speaker: 'speaker' } as const;
+
+/** The two ends of an open device. Sound flows between them and the worker without touching the page's thread. */
+export interface AudioLines {
+  /** A port carries the worklet's samples, at `sampleRateHz`. */
+  microphone: ReadableStream<AudioData> | MessagePort;
+  /** Each message asks for one block. It holds the milliseconds until that block will be played. */
+  speaker: MessagePort;
+  sampleRateHz: number;
+}
+
+export type AudioOpening = AudioLines | Exclude<AudioStart, 'started'>;
+
+export type PagePorts = Pick<SessionPorts, 'serverUrl' | 'readToken' | 'haptics' | 'speech' | 'push' | 'storage'>;
+
+export interface PageDevice {
+  open(): Promise<AudioOpening>;
+  close(): void;
+  setMuted(muted: boolean): void;
+}
+
+/** What the page does for the worker. */
+export interface PageApi {
+  ports: PagePorts;
+  device: PageDevice;
+  publish(snapshot: Snapshot): void;
+}
+
+/** What the worker does for the page. */
+export interface WorkerApi {
+  dispatch(command: Command): Promise<Outcome>;
+  onAudioEvent(event: AudioEvent): void;
+  onNetworkChange(): void;
+}

@@ -1,0 +1,106 @@
+import type { AudioEvent } from '@gcv/engine';
+import { transfer } from 'comlink';
+import { audioRoute } from './audioRoute';
+import { PROCESSORS, SCRIPT_FOLDER } from './bridge';
+import type { AudioLines, PageDevice } from './bridge';
+import { MICROPHONE_CONSTRAINTS } from './microphoneConstraints';
+
+// Only Chromium has it for sound, where it is about 20 ms quicker than a worklet.
+declare const MediaStreamTrackProcessor:
+  | (new (options: { track: MediaStreamTrack; maxBufferSize: number }) => { readable: ReadableStream<AudioData> })
+  | undefined;
+
+/** A second of sound: anything older would not be sent. */
+const BUFFERED_PIECES = 100;
+/** `resume` never settles while a browser is waiting for a tap. */
+const RESUME_WITHIN_MS = 3000;
+const QUANTUM_SAMPLES = 128;
+
+interface DeviceListener {
+  onEvent(event: AudioEvent): void;
+  onWorkerHung(): void;
+}
+
+function microphoneLine(context: AudioContext, track: MediaStreamTrack): AudioLines['microphone'] {
+  if (typeof MediaStreamTrackProcessor !== 'undefined') {
+    return new MediaStreamTrackProcessor({ track, maxBufferSize: BUFFERED_PIECES }).readable;
+  }
+  const node = new AudioWorkletNode(context, PROCESSORS.microphone, { channelCount: 1, channelCountMode: 'explicit' });
+  // Its output is silent. Safari runs only what leads to the speaker.
+  context
+    .createMediaStreamSource(new MediaStream([track]))
+    .connect(node)
+    .connect(context.destination);
+  return node.port;
+}
+
+function speakerNode(context: AudioContext): AudioWorkletNode {
+  const quanta = Math.max(1, Math.ceil((context.baseLatency * context.sampleRate) / QUANTUM_SAMPLES - 0.01));
+  const processorOptions = { burstMs: (quanta * QUANTUM_SAMPLES * 1000) / context.sampleRate };
+  const node = new AudioWorkletNode(context, PROCESSORS.speaker, { numberOfInputs: 0, processorOptions });
+  node.connect(context.destination);
+  return node;
+}
+
+/** The page's half of the audio device: it holds the hardware, and hands both ends to the worker. */
+export function createPageDevice({ onEvent, onWorkerHung }: DeviceListener): PageDevice {
+  let opening: AbortController | undefined;
+  let track: MediaStreamTrack | undefined;
+  let muted = true;
+
+  function reportChanges(context: AudioContext, microphone: MediaStreamTrack, signal: AbortSignal): void {
+    const on = (target: EventTarget, name: string, run: () => void) => target.addEventListener(name, run, { signal });
+    const reportRoute = () => onEvent({ type: 'route', output: audioRoute.getState().output });
+    const reopen = () => onEvent({ type: 'failure' });
+    on(microphone, 'ended', reopen);
+    on(microphone, 'mute', () => onEvent({ type: 'interruption', active: true }));
+    on(microphone, 'unmute', () => onEvent({ type: 'interruption', active: false }));
+    on(context, 'statechange', () => context.state !== 'running' && reopen());
+    // A track stays on the microphone it opened with, even once the system prefers the earbuds just put in.
+    on(navigator.mediaDevices, 'devicechange', reopen);
+    signal.addEventListener('abort', audioRoute.subscribe(reportRoute));
+    reportRoute();
+  }
+
+  async function openLines(signal: AbortSignal): Promise<AudioLines> {
+    const stream = await navigator.mediaDevices.getUserMedia({ audio: MICROPHONE_CONSTRAINTS });
+    const microphone = stream.getAudioTracks()[0]!;
+    if (signal.aborted) microphone.stop();
+    signal.throwIfAborted();
+    signal.addEventListener('abort', () => microphone.stop());
+    track = microphone;
+    track.enabled = !muted;
+
+    // Made second, because browsers let a page that is capturing play without a tap, as it must after a reload.
+    const context = new AudioContext({ latencyHint: 'interactive' });
+    signal.addEventListener('abort', () => void context.close());
+    await context.audioWorklet.addModule(`${SCRIPT_FOLDER}/worklet.js`);
+    await Promise.race([context.resume(), new Promise((resolve) => setTimeout(resolve, RESUME_WITHIN_MS))]);
+    if (context.state !== 'running') throw new Error('The browser is waiting for a tap before it plays sound');
+    signal.throwIfAborted();
+
+    const speaker = speakerNode(context);
+    speaker.onprocessorerror = () => signal.aborted || onWorkerHung();
+    reportChanges(context, microphone, signal);
+    const lines = { microphone: microphoneLine(context, microphone), speaker: speaker.port };
+    return transfer({ ...lines, sampleRateHz: context.sampleRate }, Object.values(lines));
+  }
+
+  return {
+    async open() {
+      opening?.abort();
+      const attempt = (opening = new AbortController());
+      try {
+        return await openLines(attempt.signal);
+      } catch (error) {
+        attempt.abort();
+        return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
+      }
+    },
+    close: () => opening?.abort(),
+    setMuted(value) {
+      muted = value;
+      if (track) track.enabled = !muted;
+    },
+  };
+}

@@ -1,0 +1,22 @@
+/** How long the promptest arrival is trusted. Clocks drift, and a device can lose samples. */
+const WINDOW_MS = 1000;
+
+/**
+ * Gives a steady clock time to each point of a stream whose messages come late by varying amounts.
+ * The promptest recent message sets the pace, so sound that waited in a queue keeps its real age.
+ */
+export function createTimeline(): (streamMs: number, nowMs: number) => number {
+  let earlierOffsetMs = Infinity;
+  let recentOffsetMs = Infinity;
+  let windowEndsAtMs = -Infinity;
+
+  return (streamMs, nowMs) => {
+    if (nowMs >= windowEndsAtMs) {
+      earlierOffsetMs = recentOffsetMs;
+      recentOffsetMs = Infinity;
+      windowEndsAtMs = nowMs + WINDOW_MS;
+    }
+    recentOffsetMs = Math.min(recentOffsetMs, nowMs - streamMs);
+    return streamMs + Math.min(earlierOffsetMs, recentOffsetMs);
+  };
+}

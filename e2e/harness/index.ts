@@ -1,0 +1,3 @@
+export * from './rides';
+export * from './sound';
+export * from './stage';

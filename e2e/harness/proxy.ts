@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
+import type { Writable } from 'node:stream';
+import { decodePacket } from '@gcv/protocol';
+import * as ws from 'ws';
+
+// The library exports its frame reader, though its types leave it out.
+const { Receiver } = ws as unknown as { Receiver: new (options: { isServer: boolean }) => Writable };
+
+export type LinkProxy = Awaited<ReturnType<typeof startProxy>>;
+
+/** One rider's network: a loopback TCP proxy in front of the server. */
+export async function startProxy(serverUrl: string) {
+  const { hostname, port } = new URL(serverUrl);
+  const sockets = new Set<Socket>();
+  const counts = { voiceFramesSent: 0, socketsOpened: 0 };
+  let state: 'open' | 'stalled' | 'cut' = 'open';
+
+  function watchUplink(): (chunk: Buffer) => void {
+    let frames: Writable | undefined;
+    return (chunk) => {
+      // The reader unmasks in place, so it gets a copy.
+      if (frames) return void frames.write(Buffer.from(chunk));
+      if (!/^upgrade: websocket/im.test(chunk.toString('latin1'))) return;
+      counts.socketsOpened++;
+      frames = new Receiver({ isServer: true }).on('message', (data: Buffer, isBinary: boolean) => {
+        if (isBinary && decodePacket(data)?.kind === 'voice') counts.voiceFramesSent++;
+      });
+    };
+  }
+
+  function forward(from: Socket, to: Socket): void {
+    sockets.add(from);
+    from.on('data', (chunk) => to.write(chunk));
+    from.on('error', () => to.destroy());
+    from.on('close', () => {
+      sockets.delete(from);
+      to.end();
+    });
+    if (state === 'stalled') from.pause();
+  }
+
+  const listener = createServer({ noDelay: true }, (rider) => {
+    if (state === 'cut') return void rider.destroy();
+    const server = connect({ host: hostname, port: Number(port), noDelay: true });
+    rider.on('data', watchUplink());
+    forward(rider, server);
+    forward(server, rider);
+  });
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+
+  function become(next: typeof state, change: 'destroy' | 'pause' | 'resume'): void {
+    state = next;
+    sockets.forEach((socket) => socket[change]());
+  }
+
+  return {
+    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    /** What the rider has sent toward the server so far. */
+    counts,
+    /** Closes every connection and refuses new ones. */
+    cut: () => become('cut', 'destroy'),
+    /** A dead zone: nothing passes either way, and nobody is told. */
+    stall: () => become('stalled', 'pause'),
+    restore: () => become('open', 'resume'),
+    close(): void {
+      become('cut', 'destroy');
+      listener.close();
+    },
+  };
+}
