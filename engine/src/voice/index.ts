@@ -1,1 +1,5 @@
 export type * from './types';
+export { createCuePlayer } from './cuePlayer';
+export { createLimiter } from './limiter';
+export { createVoiceReceiver } from './receiver';
+export { createVoiceSender } from './sender';

@@ -1,4 +1,5 @@
 import type { VoiceFrame } from '@gcv/protocol';
+import type { Cue } from '../ports';
 
 /** The one send gate. `listening` detects the rider's speech and sends nothing; `closed` does neither. */
 export type SendGate = 'open' | 'listening' | 'closed';
@@ -19,6 +20,25 @@ export interface VoiceSender {
   dispose(): void;
 }
 
+/** What became of received sound, for all riders together. Frames are 20 ms. */
+export interface PlayoutCounts {
+  playedFrames: number;
+  droppedFrames: {
+    /** Over a second old. */
+    stale: number;
+    duplicate: number;
+    undecodable: number;
+    /** Sound given up to catch up after a stall. */
+    backlog: number;
+    /** Silence skipped to shed delay. */
+    quiet: number;
+  };
+  /** Time filled in the middle of an utterance, because the next frame was `late` or is `missing` for good. */
+  concealedMs: { late: number; missing: number };
+  /** Time taken out of sound, a pitch period at a time, to shed delay. */
+  compressedMs: number;
+}
+
 /** A playout buffer for each rider -> decode -> mix. All times are on this phone's clock. */
 export interface VoiceReceiver {
   insert(frame: VoiceFrame, nowMs: number): void;
@@ -31,4 +51,17 @@ export interface VoiceReceiver {
   mixInto(block: Float32Array, playsAtMs: number): void;
   /** Who is speaking in the sound as played. The same array until that changes. */
   speakingSlots(): readonly number[];
+  readonly counts: Readonly<PlayoutCounts>;
+}
+
+export interface Limiter {
+  /** Keeps a block of the final mix under full scale, in place. */
+  process(block: Float32Array): void;
+}
+
+export interface CuePlayer {
+  /** Plays a cue's tone after any that are still sounding. Returns the milliseconds until it ends. */
+  play(cue: Cue): number;
+  /** Adds the next 10 ms of tone, if any, to `block`. */
+  mixInto(block: Float32Array): void;
 }

@@ -1,0 +1,71 @@
+import { AUDIO } from '@gcv/protocol';
+
+/** Long enough to hold a stall's whole burst, so that a stall counts once and not once for each frame. */
+const PERIOD_MS = 500;
+/** Twenty seconds of talk. Silence teaches nothing about the network and erases nothing. */
+const KEPT_PERIODS = 40;
+/** A shorter history is read as if the rest had been calm, so that one early hiccup is not taken for a habit. */
+const MIN_PERIODS = 10;
+/** Lateness is a stall, and not worth buffering for, when it is this far beyond what one period in five sees. */
+const USUAL_SHARE = 0.8;
+const STALL_BEYOND_USUAL_MS = 150;
+/** The first milliseconds of buffer are cheap and later ones dear: 10 ms may leave 0.3% concealed, 60 ms 1.8%. */
+const CONCEALED_SHARE_PER_BUFFER_MS = 0.0003;
+const MAX_CONCEALED_SHARE = 0.018;
+const MAX_BUFFER_MS = 600;
+
+/**
+ * Chooses one rider's delay from capture to speaker: the least that recent frames needed, plus a buffer for their
+ * lateness. Only differences between nearby frames count, so the two phones' clocks need not agree.
+ */
+export class DelayTarget {
+  private readonly latenessesMs: number[] = [];
+  private bufferMs = 0;
+  private periodEndsAtMs = -Infinity;
+  private leastMs = Infinity;
+  private previousLeastMs = Infinity;
+  private mostMs = -Infinity;
+
+  get delayMs(): number {
+    return this.floorMs + this.bufferMs;
+  }
+
+  private get floorMs(): number {
+    return Math.min(this.leastMs, this.previousLeastMs);
+  }
+
+  /** Notes the least delay at which a frame could have played. A look-back is late by no fault of the network. */
+  observe(neededMs: number, isLookBack: boolean, nowMs: number): void {
+    if (nowMs >= this.periodEndsAtMs) this.startPeriod(nowMs);
+    this.leastMs = Math.min(this.leastMs, neededMs);
+    if (!isLookBack) this.mostMs = Math.max(this.mostMs, neededMs);
+  }
+
+  private startPeriod(nowMs: number): void {
+    if (this.mostMs > -Infinity) {
+      // The speaker pulls whole blocks, so anything finer is noise in the time stamps.
+      const latenessMs = Math.round((this.mostMs - this.floorMs) / AUDIO.blockMs) * AUDIO.blockMs;
+      if (this.latenessesMs.push(latenessMs) > KEPT_PERIODS) this.latenessesMs.shift();
+      this.bufferMs = bufferFor(this.latenessesMs);
+    }
+    this.periodEndsAtMs = nowMs + PERIOD_MS;
+    this.previousLeastMs = this.leastMs;
+    this.leastMs = Infinity;
+    this.mostMs = -Infinity;
+  }
+}
+
+/** The smallest buffer that would have left a tolerable share of the recent past concealed. */
+function bufferFor(latenessesMs: readonly number[]): number {
+  const periods = Math.max(latenessesMs.length, MIN_PERIODS);
+  const worstFirst = [...latenessesMs].sort((a, b) => b - a);
+  const usualMs = worstFirst[Math.round(periods * (1 - USUAL_SHARE))] ?? 0;
+  const jitter = worstFirst.filter((latenessMs) => latenessMs <= usualMs + STALL_BEYOND_USUAL_MS);
+  for (let bufferMs = 0; bufferMs < MAX_BUFFER_MS; bufferMs += AUDIO.blockMs) {
+    let concealedMs = 0;
+    for (let i = 0; i < jitter.length && jitter[i]! > bufferMs; i++) concealedMs += jitter[i]! - bufferMs;
+    const toleratedShare = Math.min(bufferMs * CONCEALED_SHARE_PER_BUFFER_MS, MAX_CONCEALED_SHARE);
+    if (concealedMs <= toleratedShare * periods * PERIOD_MS) return bufferMs;
+  }
+  return MAX_BUFFER_MS;
+}

@@ -1,0 +1,131 @@
+import { AUDIO, type VoiceFrame } from '@gcv/protocol';
+import type { Dsp } from '../ports';
+import { CLEANING_DELAY_BLOCKS } from './cleaner';
+import { DelayTarget } from './delayTarget';
+import { FrameQueue, type DecodedFrame } from './frameQueue';
+import { HeardSpeaking } from './heardSpeaking';
+import { SAMPLES_PER_MS } from './level';
+import { Playhead } from './playhead';
+import { compressStart, MIN_PERIOD_SAMPLES } from './splice';
+import type { PlayoutCounts } from './types';
+import { LOOK_BACK_BLOCKS } from './utterance';
+
+/** An utterance opens with a burst of frames that the sender had been holding. */
+const LOOK_BACK_FRAMES = Math.ceil(((LOOK_BACK_BLOCKS + CLEANING_DELAY_BLOCKS) * AUDIO.blockMs) / AUDIO.frameMs);
+/** As much sound as can be hurried through within a second. Of a longer backlog, the oldest is dropped. */
+const MAX_BACKLOG_MS = 240;
+/** Speech runs at most this much faster: barely noticed for a small excess, and brisk for a large one. */
+const GENTLE_SPEED_UP = 0.15;
+const BRISK_SPEED_UP = 0.4;
+const BRISK_ABOVE_SAMPLES = 40 * SAMPLES_PER_MS;
+
+/** One rider's playout buffer: it decides, frame by frame, whether to wait, play, hurry or skip. */
+export class Playout {
+  readonly heard = new HeardSpeaking();
+  private readonly queue: FrameQueue;
+  private readonly target = new DelayTarget();
+  private readonly playhead = new Playhead();
+  private unmeasuredFrames = 0;
+  private delayMs = 0;
+  private gapSamples = 0;
+  private hasSkipped = false;
+  private samplesUntilCompression = 0;
+
+  constructor(
+    dsp: Dsp,
+    private readonly counts: PlayoutCounts,
+  ) {
+    this.queue = new FrameQueue(dsp, counts.droppedFrames);
+  }
+
+  insert(frame: VoiceFrame, nowMs: number): void {
+    if (this.queue.add(frame, nowMs)) this.unmeasuredFrames++;
+  }
+
+  mixInto(block: Float32Array, playsAtMs: number): void {
+    this.measureArrivals(playsAtMs);
+    for (let offset = 0; offset < block.length;) {
+      if (this.playhead.isSpent && !this.playNextFrame(playsAtMs, offset) && !this.playhead.conceal()) {
+        this.gapSamples += block.length - offset;
+        return;
+      }
+      const reached = this.playhead.mixInto(block, offset);
+      this.gapSamples += reached - offset;
+      offset = reached;
+    }
+  }
+
+  isSpeaking(playsAtMs: number): boolean {
+    const reachedMs = Math.min(playsAtMs - this.delayMs, this.queue.frames[0]?.capturedAtMs ?? Infinity);
+    return this.heard.isSpeaking(reachedMs, playsAtMs);
+  }
+
+  dispose(): void {
+    this.queue.dispose();
+  }
+
+  /** Arrivals are timed by the first pull that could play them, so an uneven speaker counts as jitter too. */
+  private measureArrivals(playsAtMs: number): void {
+    const { frames } = this.queue;
+    for (let i = Math.max(0, frames.length - this.unmeasuredFrames); i < frames.length; i++) {
+      const { capturedAtMs, position } = frames[i]!;
+      this.target.observe(playsAtMs - capturedAtMs, position < LOOK_BACK_FRAMES, playsAtMs);
+    }
+    this.unmeasuredFrames = 0;
+  }
+
+  /** Hands the playhead the frame that should sound `offset` samples into this block, if there is one. */
+  private playNextFrame(playsAtMs: number, offset: number): boolean {
+    const { queue } = this;
+    for (let frame = queue.frames[0]; frame; frame = queue.frames[0]) {
+      // Counted in whole blocks, and then to the block's start: a frame on time begins exactly where a pull does.
+      const excessBlocks = Math.round((playsAtMs - frame.capturedAtMs - this.target.delayMs) / AUDIO.blockMs);
+      const excessSamples = excessBlocks * AUDIO.blockSamples + offset;
+      const isQuiet = queue.isQuiet(frame);
+      if (playsAtMs - frame.capturedAtMs > AUDIO.maxFrameAgeMs) queue.dropFirst('stale');
+      else if (isQuiet && excessSamples >= AUDIO.frameSamples) queue.dropFirst('quiet');
+      else if (this.isBacklogged(excessSamples)) queue.dropFirst('backlog');
+      // Delay grows only where the wait cannot be heard: in the middle of a word, an early frame just plays.
+      else if (excessSamples < 0 && (isQuiet || !frame.follows || this.gapSamples > 0)) return false;
+      else {
+        this.play(frame, excessSamples, playsAtMs + offset / SAMPLES_PER_MS);
+        return true;
+      }
+      this.hasSkipped = true;
+    }
+    return false;
+  }
+
+  private isBacklogged(excessSamples: number): boolean {
+    return excessSamples > MAX_BACKLOG_MS * SAMPLES_PER_MS && this.queue.soundMs() > MAX_BACKLOG_MS;
+  }
+
+  private play(frame: DecodedFrame, excessSamples: number, playsAtMs: number): void {
+    const { counts, queue } = this;
+    const isQuiet = queue.isQuiet(frame);
+    const start = isQuiet ? Math.max(0, excessSamples) : this.compress(frame, excessSamples);
+    this.playhead.play(frame.samples, start, frame.follows && !this.hasSkipped && !(isQuiet && start > 0));
+    this.heard.notePlayed(frame, playsAtMs);
+    this.delayMs = playsAtMs - frame.capturedAtMs - start / SAMPLES_PER_MS;
+
+    counts.playedFrames++;
+    if (!isQuiet && frame.position > 0) {
+      counts.concealedMs[frame.follows ? 'late' : 'missing'] += this.gapSamples / SAMPLES_PER_MS;
+    }
+    // Everything played from here until the next frame, beyond this one's own length, is a gap.
+    this.gapSamples = start - AUDIO.frameSamples;
+    this.hasSkipped = false;
+    queue.recycle(queue.frames.shift()!);
+  }
+
+  /** Returns how many samples were cut from the start of the frame. */
+  private compress(frame: DecodedFrame, excessSamples: number): number {
+    this.samplesUntilCompression = Math.max(0, this.samplesUntilCompression - AUDIO.frameSamples);
+    if (excessSamples < Math.max(MIN_PERIOD_SAMPLES, AUDIO.blockSamples) || this.samplesUntilCompression > 0) return 0;
+    const cutSamples = compressStart(frame.samples, excessSamples);
+    this.samplesUntilCompression =
+      cutSamples / (excessSamples > BRISK_ABOVE_SAMPLES ? BRISK_SPEED_UP : GENTLE_SPEED_UP);
+    this.counts.compressedMs += cutSamples / SAMPLES_PER_MS;
+    return cutSamples;
+  }
+}

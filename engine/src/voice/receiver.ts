@@ -1,0 +1,62 @@
+import { AUDIO } from '@gcv/protocol';
+import type { Dsp } from '../ports';
+import { Playout } from './playout';
+import { steadyTimeMs } from './steadyTime';
+import type { PlayoutCounts, VoiceReceiver } from './types';
+
+interface Rider {
+  readonly slot: number;
+  readonly playout: Playout;
+  speaking: boolean;
+}
+
+export function createVoiceReceiver(dsp: Dsp): VoiceReceiver {
+  const counts: PlayoutCounts = {
+    playedFrames: 0,
+    droppedFrames: { stale: 0, duplicate: 0, undecodable: 0, backlog: 0, quiet: 0 },
+    concealedMs: { late: 0, missing: 0 },
+    compressedMs: 0,
+  };
+  let riders: Rider[] = [];
+  let speakingSlots: readonly number[] = [];
+  let blockAtMs = -Infinity;
+
+  function playoutOf(slot: number): Playout {
+    for (const rider of riders) if (rider.slot === slot) return rider.playout;
+    const playout = new Playout(dsp, counts);
+    riders = [...riders, { slot, playout, speaking: false }].sort((a, b) => a.slot - b.slot);
+    return playout;
+  }
+
+  function listSpeakers(): void {
+    speakingSlots = riders.filter((rider) => rider.speaking).map((rider) => rider.slot);
+  }
+
+  function drop(slot: number): void {
+    const dropped = riders.find((rider) => rider.slot === slot);
+    if (!dropped) return;
+    dropped.playout.dispose();
+    riders = riders.filter((rider) => rider !== dropped);
+    if (dropped.speaking) listSpeakers();
+  }
+
+  return {
+    counts,
+    drop,
+    dropAll: () => riders.forEach(({ slot }) => drop(slot)),
+    insert: (frame, nowMs) => playoutOf(frame.slot).insert(frame, nowMs),
+    noteSpeaking: (slot, speaking, atMs) => playoutOf(slot).heard.noteEvent(speaking, atMs),
+    speakingSlots: () => speakingSlots,
+    mixInto(block, playsAtMs) {
+      blockAtMs = steadyTimeMs(blockAtMs + AUDIO.blockMs, playsAtMs);
+      let speakersChanged = false;
+      for (const rider of riders) {
+        rider.playout.mixInto(block, blockAtMs);
+        const speaking = rider.playout.isSpeaking(blockAtMs);
+        speakersChanged ||= speaking !== rider.speaking;
+        rider.speaking = speaking;
+      }
+      if (speakersChanged) listSpeakers();
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { AUDIO } from '@gcv/protocol';
+import type { Dsp, EncoderSettings, VoiceEncoder } from '../ports';
+import { Cleaner } from './cleaner';
+import { SpeechDetector } from './speechDetector';
+import type { SendGate, VoiceSender, VoiceSenderListener } from './types';
+import { LOOK_BACK_BLOCKS, UtteranceFinder } from './utterance';
+
+const ENCODER: EncoderSettings = { application: 'lowDelay', bitrateBps: 24_000, complexity: 5 };
+const BLOCKS_PER_FRAME = AUDIO.frameMs / AUDIO.blockMs;
+
+/**
+ * Everything that holds or remembers sound. It lasts for one setting of the gate and is then thrown away whole,
+ * which is why nothing captured under one setting can reach a frame sent under another.
+ */
+interface Span {
+  readonly startedAtMs: number;
+  readonly cleaner: Cleaner;
+  readonly utterances: UtteranceFinder;
+  /** Present during an utterance. Each has its own, so that it decodes without the one before. */
+  encoder: VoiceEncoder | undefined;
+  startsUtterance: boolean;
+  nextBlock: number;
+}
+
+export function createVoiceSender(dsp: Dsp, listener: VoiceSenderListener): VoiceSender {
+  const frame = new Float32Array(AUDIO.frameSamples);
+  let gate: SendGate = 'closed';
+  let span: Span | undefined;
+  let detector = new SpeechDetector();
+  let speaking = false;
+  let noiseCancel = true;
+  let sequence = 0;
+
+  function endUtterance(current: Span): void {
+    current.encoder?.dispose();
+    current.encoder = undefined;
+  }
+
+  function endSpan(): void {
+    if (!span) return;
+    endUtterance(span);
+    span.cleaner.dispose();
+    span = undefined;
+  }
+
+  function startUtterance(current: Span): void {
+    current.encoder = dsp.createEncoder(ENCODER);
+    current.startsUtterance = true;
+    current.nextBlock = Math.max(current.nextBlock, current.cleaner.cleanedCount - LOOK_BACK_BLOCKS);
+  }
+
+  function sendReadyFrames(current: Span): void {
+    const { cleaner } = current;
+    const readyBlocks = noiseCancel ? cleaner.cleanedCount : cleaner.rawCount;
+    // The listener may close the gate, which takes the encoder away.
+    while (current.encoder && current.nextBlock + BLOCKS_PER_FRAME <= readyBlocks) {
+      const { startsUtterance } = current;
+      const { capturedAtMs } = cleaner.block(current.nextBlock);
+      for (let offset = 0; offset < frame.length; offset += AUDIO.blockSamples) {
+        const block = cleaner.block(current.nextBlock++);
+        frame.set(noiseCancel ? block.cleaned : block.raw, offset);
+      }
+      const payload = current.encoder.encode(frame);
+      current.startsUtterance = false;
+      listener.onFrame({ sequence: sequence++ & 0xffff, capturedAtMs, startsUtterance, speaking, payload });
+    }
+  }
+
+  function reportSpeaking(atMs: number): void {
+    if (speaking === detector.speaking) return;
+    speaking = detector.speaking;
+    listener.onSpeaking(speaking, atMs);
+  }
+
+  return {
+    capture(samples, capturedAtMs) {
+      const current = span;
+      // A device hands blocks over late, so the first ones after the gate moves were captured before it did.
+      if (!current || capturedAtMs < current.startedAtMs) return;
+      current.cleaner.add(samples, capturedAtMs);
+      // Raw sound leaves before RNNoise runs, and so waits for none of it.
+      sendReadyFrames(current);
+      const block = current === span ? current.cleaner.clean() : undefined;
+      if (!block) return;
+
+      if (gate !== 'open' || !current.utterances.hear(block)) endUtterance(current);
+      else if (!current.encoder) startUtterance(current);
+      detector.hear(block);
+      reportSpeaking(block.capturedAtMs + AUDIO.blockMs);
+      sendReadyFrames(current);
+    },
+    setGate(next, nowMs) {
+      if (next === gate) return;
+      gate = next;
+      endSpan();
+      if (gate === 'closed') {
+        detector = new SpeechDetector();
+        reportSpeaking(nowMs);
+        return;
+      }
+      span = {
+        startedAtMs: nowMs,
+        cleaner: new Cleaner(dsp.createDenoiser()),
+        utterances: new UtteranceFinder(),
+        encoder: undefined,
+        startsUtterance: false,
+        nextBlock: 0,
+      };
+    },
+    setNoiseCancel(on) {
+      noiseCancel = on;
+    },
+    dispose: endSpan,
+  };
+}
