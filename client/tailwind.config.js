@@ -10,7 +10,7 @@ module.exports = {
   content: ['./{app,src}/**/*.tsx', './src/theme/*.ts'],
   presets: [require('nativewind/preset')],
   theme: {
-    // In points, so that a browser's large text grows the text alone, as a phone's does.
+    // In points, so that a browser's large text grows the text alone, as on a phone.
     spacing: mapEntries(spacing, ([step, size]) => [step, size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size]),
     extend: { colors: mapEntries(PALETTES.light, ([name]) => [kebab(name), `var(--${kebab(name)})`]) },
   },

@@ -20,17 +20,20 @@ interface Props {
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   busy?: boolean;
+  /** The last press got no answer, so the button offers it again. */
+  retrying?: boolean;
   disabled?: boolean;
   className?: string;
 }
 
-export function Button({ title, label, onPress, variant = 'primary', icon, busy, disabled, className = '' }: Props) {
+export function Button(props: Props) {
+  const { title, label, onPress, variant = 'primary', icon, busy, retrying, disabled, className = '' } = props;
   const { ground, tone } = VARIANTS[variant];
   const palette = usePalette();
   return (
     <Pressable
       role="button"
-      aria-label={label ?? title}
+      aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -42,7 +45,7 @@ export function Button({ title, label, onPress, variant = 'primary', icon, busy,
         icon && <Icon icon={icon} tone={tone} size={20} />
       )}
       <Text variant="strong" tone={tone} className="shrink text-center">
-        {title}
+        {retrying ? 'Try again' : title}
       </Text>
     </Pressable>
   );

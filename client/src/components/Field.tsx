@@ -1,7 +1,8 @@
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useType } from '../theme/typography';
 import { usePalette } from '../theme/usePalette';
 import { ErrorLine } from './States';
-import { MAX_TEXT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface Props extends TextInputProps {
   label: string;
@@ -9,6 +10,7 @@ interface Props extends TextInputProps {
 }
 
 export function Field({ label, error, ...props }: Props) {
+  const { fontSize } = useType('body');
   return (
     <View className="gap-2">
       <Text variant="label" aria-hidden>
@@ -17,9 +19,10 @@ export function Field({ label, error, ...props }: Props) {
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        allowFontScaling={false}
+        style={{ fontSize }}
         placeholderTextColor={usePalette().muted}
-        className={`min-h-14 rounded-xl border bg-input px-4 text-[1rem] text-ink ${error ? 'border-danger-ink' : 'border-outline'}`}
+        className={`min-h-14 rounded-xl border bg-input px-4 text-ink ${error ? 'border-danger-ink' : 'border-outline'}`}
         {...props}
       />
       <ErrorLine message={error} />

@@ -17,7 +17,7 @@ interface Words {
 function RowWords({ title, hint, tone = 'ink' }: Words) {
   return (
     <View className="flex-1">
-      <Text tone={tone} className="font-semibold">
+      <Text variant="strong" tone={tone}>
         {title}
       </Text>
       {hint && (

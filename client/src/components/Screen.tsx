@@ -1,10 +1,11 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { clearNotice, useNoticeStore } from '../store/noticeStore';
+import { goBack } from '../utils/navigation';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -24,12 +25,6 @@ interface Props {
 
 const EXITS = { back: { label: 'Back', icon: ChevronLeft }, close: { label: 'Close', icon: X } };
 const COLUMN = 'w-full max-w-xl self-center';
-
-/** A page opened by its address has nothing to go back to. */
-export function goBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 /** The frame of every screen: header, the current notice, content clear of the notch and keyboard, and a footer. */
 export function Screen({ title, subtitle, exit, actions, scrolls = true, footer, children }: Props) {

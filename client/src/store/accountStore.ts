@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { readToken, writeToken } from '../services/token';
 import { storedValue } from './storedValue';
 
-interface AccountState {
+export interface AccountState {
   status: 'starting' | 'signedOut' | 'signedIn';
   /** The server's last answer, which stands while there is no network. */
   account: Account | null;

@@ -2,6 +2,7 @@ import type { Ending, Outcome } from '@gcv/engine';
 import { LINK, RIDE, errorMessage } from '@gcv/protocol';
 import { millisecondsToMinutes, millisecondsToSeconds } from 'date-fns';
 import type { BannerContent } from '../../components/Banner';
+import { microphoneAdvice } from '../../services/microphoneAdvice';
 import { openSystemSettings } from '../../utils/openSystemSettings';
 
 const warning = (title: string, hint: string): BannerContent => ({ tone: 'warning', title, hint });
@@ -50,7 +51,7 @@ export function outcomeWords(outcome: Outcome): BannerContent | null {
         action: { title: 'Open Settings', run: openSystemSettings },
       };
     case 'microphoneUnavailable':
-      return warning('The microphone is not available', 'Close any other app that is using it, then try again.');
+      return warning('The microphone is not available', microphoneAdvice());
     case 'unavailable':
       return warning('That did not get through', 'Check your signal and try again.');
     default:

@@ -1,0 +1,1 @@
+export { CreateRideScreen as default } from '../../src/features/create/CreateRideScreen';

@@ -1,0 +1,1 @@
+export { DisplayNameScreen as default } from '../../src/features/account/DisplayNameScreen';

@@ -1,0 +1,10 @@
+import 'expo-router/entry';
+import { rideSession } from './src/runtime/session';
+import { startApp } from './src/runtime/startApp';
+import { startCrashReports } from './src/services/crashReports';
+import { connectSurfaces } from './src/surfaces';
+
+// Outside React, because the system may start the app with no screen to answer the assistant or the watch.
+startCrashReports();
+connectSurfaces(rideSession);
+void startApp();

@@ -1,0 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+import { Button } from './Button';
+import { ErrorLine } from './States';
+import { Text } from './Text';
+
+interface Props {
+  /** What will happen. */
+  consequence: string;
+  confirmTitle: string;
+  onConfirm(): Promise<unknown>;
+  /** Called on Cancel, and once the action is done. */
+  onClose(): void;
+}
+
+/** The content of a sheet that asks before something that cannot be undone. */
+export function Confirm({ consequence, confirmTitle, onConfirm, onClose }: Props) {
+  const action = useMutation({ mutationFn: onConfirm, onSuccess: onClose });
+  return (
+    <>
+      <Text tone="muted">{consequence}</Text>
+      <ErrorLine message={action.error?.message} />
+      <Button variant="danger" title={confirmTitle} busy={action.isPending} onPress={action.mutate} />
+      <Button variant="secondary" title="Cancel" onPress={onClose} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Image, View } from 'react-native';
+import appIcon from '../../../assets/icon.png';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { AppleButton } from './components/AppleButton';
+import { CodeForm } from './components/CodeForm';
+import { EmailForm } from './components/EmailForm';
+
+export function SignInScreen() {
+  // `resendAtMs` is set while a code is on its way to `email`.
+  const [{ email, resendAtMs }, setSent] = useState<{ email: string; resendAtMs?: number }>({ email: '' });
+  return (
+    <Screen>
+      <View className="grow items-center justify-center gap-2 py-4">
+        <Image source={appIcon} alt="" aria-hidden style={{ width: 88, height: 88, borderRadius: 24 }} />
+        <Text role="heading" variant="brand" className="mt-2 text-center tracking-tight">
+          Group Cycling Voice
+        </Text>
+        <Text tone="muted" className="text-center">
+          Talk to the whole pack, hands on the bars.
+        </Text>
+      </View>
+      <Card>
+        {resendAtMs === undefined ? (
+          <>
+            <EmailForm initial={email} onSent={setSent} />
+            <AppleButton />
+          </>
+        ) : (
+          <CodeForm email={email} resendAtMs={resendAtMs} onResent={setSent} onBack={() => setSent({ email })} />
+        )}
+      </Card>
+      <View className="grow" />
+    </Screen>
+  );
+}

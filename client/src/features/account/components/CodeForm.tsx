@@ -1,0 +1,50 @@
+import { ACCOUNT, signInCodeSchema } from '@gcv/protocol';
+import { useMutation } from '@tanstack/react-query';
+import { View } from 'react-native';
+import { callApi } from '../../../api';
+import { Button } from '../../../components/Button';
+import { Field } from '../../../components/Field';
+import { ErrorLine } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { useFieldForm } from '../../../hooks/useFieldForm';
+import { useSecondsLeft } from '../../../hooks/useSecondsLeft';
+import { finishSignIn, sendCode, type SentCode } from '../actions';
+
+interface ResendProps extends SentCode {
+  onResent(sent: SentCode): void;
+}
+
+export function CodeForm({ onBack, ...resend }: ResendProps & { onBack(): void }) {
+  const { email } = resend;
+  const form = useFieldForm(signInCodeSchema, (code) => callApi('verifyCode', { email, code }).then(finishSignIn));
+  return (
+    <>
+      <Text tone="muted">
+        Enter the {ACCOUNT.codeDigits} digits that we sent to <Text variant="strong">{email}</Text>
+      </Text>
+      <Field label="Code" autoFocus inputMode="numeric" autoComplete="one-time-code" {...form.field} />
+      <Button title="Sign in" {...form.button} />
+      <View>
+        <Resend key={resend.resendAtMs} {...resend} />
+        <Button variant="link" title="Use another address" onPress={onBack} />
+      </View>
+    </>
+  );
+}
+
+function Resend({ email, resendAtMs, onResent }: ResendProps) {
+  const secondsLeft = useSecondsLeft(resendAtMs);
+  const resend = useMutation({ mutationFn: () => sendCode(email), onSuccess: onResent });
+  return (
+    <>
+      <Button
+        variant="link"
+        title={secondsLeft > 0 ? `Resend in ${secondsLeft} s` : 'Resend code'}
+        disabled={secondsLeft > 0}
+        busy={resend.isPending}
+        onPress={resend.mutate}
+      />
+      <ErrorLine message={resend.error?.message} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
+import { LinkRow } from '../../../components/Rows';
+import { useServerConfig } from '../../../hooks/useServerConfig';
+import { billing } from '../../../services/billing';
+import { showNotice } from '../../../store/noticeStore';
+
+/** What a store asks for beside its plans: Restore, and the operator's Terms and Privacy pages. */
+export function StoreRows() {
+  const { termsUrl, privacyUrl } = useServerConfig() ?? {};
+  const restore = useMutation({
+    mutationFn: billing.restore,
+    onSuccess: (entitlement) =>
+      showNotice(
+        entitlement?.active
+          ? { tone: 'primary', title: 'Subscription restored' }
+          : { tone: 'warning', title: 'Nothing to restore', hint: 'This account has no active subscription.' },
+      ),
+    onError: (error) => showNotice({ tone: 'warning', title: 'Could not restore', hint: error.message }),
+  });
+  return (
+    <>
+      <LinkRow title={restore.isPending ? 'Restoring…' : 'Restore'} onPress={restore.mutate} />
+      {termsUrl && <LinkRow title="Terms" onPress={() => openURL(termsUrl)} />}
+      {privacyUrl && <LinkRow title="Privacy" onPress={() => openURL(privacyUrl)} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import Settings from 'lucide-react-native/icons/settings';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useRide } from '../../store/rideStore';
+import { countOf } from '../../utils/format';
+import { goTo } from '../../utils/navigation';
+import { MusicBar } from '../music';
+import { HostControls } from './components/HostControls';
+import { Requests } from './components/Requests';
+import { RideControls } from './components/RideControls';
+import { RiderGrid } from './components/RiderGrid';
+import { TroubleBanner } from './components/TroubleBanner';
+
+export function ActiveRideScreen() {
+  const name = useRide((ride) => ride.ride?.name);
+  const riderCount = useRide((ride) => ride.riders.length);
+  const isHost = useRide((ride) => ride.isHost);
+  return (
+    <Screen
+      title={name ?? ''}
+      subtitle={riderCount === 0 ? 'Connecting…' : `${countOf(riderCount, 'rider')}${isHost ? ' · You host' : ''}`}
+      exit="back"
+      scrolls={false}
+      actions={
+        <>
+          {isHost && <HostControls />}
+          <IconButton label="Settings" icon={Settings} onPress={() => goTo('/settings')} />
+        </>
+      }
+      footer={
+        <>
+          <MusicBar />
+          <RideControls />
+        </>
+      }
+    >
+      <View className="flex-1 gap-2 overflow-hidden px-4 pt-2">
+        <TroubleBanner />
+        <Requests />
+        <RiderGrid />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { RIDE } from '@gcv/protocol';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useEffect, useState } from 'react';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Confirm } from '../../../components/Confirm';
+import { Icon } from '../../../components/Icon';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { usePalette } from '../../../theme/usePalette';
+import { runCommand } from '../runCommand';
+
+// The fill tells the time left, so it is kept with reduced motion.
+const FILLING = { duration: RIDE.holdToLeaveMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+
+const leave = () => runCommand({ type: 'leave' });
+
+/** In a browser, a click that no pointer made comes from a keyboard or a screen reader. */
+const isPointerless = ({ nativeEvent }: GestureResponderEvent) => 'detail' in nativeEvent && nativeEvent.detail === 0;
+
+/** Needs a hold, so that a glove cannot leave by accident. Those who cannot hold it get a question instead. */
+export function LeaveButton() {
+  const [held, setHeld] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const filled = useSharedValue(0);
+  const fill = useAnimatedStyle(() => ({ height: `${filled.get() * 100}%` }));
+  const close = () => setAsking(false);
+
+  // Not `onLongPress`, which gives up when a finger shifts by 10 points, as it does on a moving bike.
+  useEffect(() => {
+    filled.set(held ? withTiming(1, FILLING) : 0);
+    if (!held) return;
+    const timer = setTimeout(leave, RIDE.holdToLeaveMs);
+    return () => clearTimeout(timer);
+  }, [held, filled]);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Leave"
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => setAsking(true)}
+        onAccessibilityTap={() => setAsking(true)}
+        onPressIn={() => setHeld(true)}
+        onPressOut={() => setHeld(false)}
+        onPress={(event) => isPointerless(event) && setAsking(true)}
+        // Its presence keeps a phone's browser from opening a menu during the hold.
+        onLongPress={() => {}}
+        className={`w-20 select-none items-center justify-center overflow-hidden rounded-3xl border-2 bg-surface ${held ? 'border-danger-ink' : 'border-line'}`}
+      >
+        <Animated.View
+          style={[{ position: 'absolute', bottom: 0, width: '100%', backgroundColor: usePalette().dangerTint }, fill]}
+        />
+        <Icon icon={LogOut} tone="danger" />
+        <View className="mt-1 items-center">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+            Hold to
+          </Text>
+          <Text variant="strong" tone="danger" maxFontSizeMultiplier={1.3}>
+            Leave
+          </Text>
+        </View>
+      </Pressable>
+      {asking && (
+        <Sheet title="Leave this ride?" onClose={close}>
+          <Confirm
+            consequence="To come back, you will need to ask again."
+            confirmTitle="Leave ride"
+            onConfirm={leave}
+            onClose={close}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { PendingRequest } from '@gcv/protocol';
+import { useMutation } from '@tanstack/react-query';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Sheet } from '../../../components/Sheet';
+import { ErrorLine } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { useRide } from '../../../store/rideStore';
+import { sendCommand } from '../runCommand';
+
+/** The host's badge and sheet. Both go with the last request, which hands the screen back to the mute button. */
+export function Requests() {
+  const requests = useRide((ride) => ride.requests);
+  return requests.length > 0 && <PendingRequests requests={requests} />;
+}
+
+function PendingRequests({ requests }: { requests: readonly PendingRequest[] }) {
+  const [open, setOpen] = useState(false);
+  const names = requests.map(({ displayName }) => displayName).join(', ');
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Requests, ${requests.length}: ${names}`}
+        onPress={() => setOpen(true)}
+        className="min-h-14 flex-row items-center gap-3 rounded-2xl bg-warning-tint px-3 active:opacity-70"
+      >
+        <View className="min-w-8 items-center rounded-full bg-danger px-2 py-1">
+          <Text variant="strong" tone="onFill" maxFontSizeMultiplier={1.3}>
+            {requests.length}
+          </Text>
+        </View>
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1">
+          <Text variant="strong" maxFontSizeMultiplier={1.3}>
+            Requests
+          </Text>
+          {` · ${names}`}
+        </Text>
+        <Icon icon={ChevronRight} tone="warning" />
+      </Pressable>
+      {open && (
+        <Sheet title="Requests" onClose={() => setOpen(false)}>
+          {requests.map((request) => (
+            <RequestCard key={request.id} request={request} />
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function RequestCard({ request: { id, displayName } }: { request: PendingRequest }) {
+  const answer = useMutation({ mutationFn: (type: 'approve' | 'deny') => sendCommand({ type, requestId: id }) });
+  const button = (type: 'approve' | 'deny', title: string) => ({
+    title,
+    label: `${title} ${displayName}`,
+    busy: answer.isPending && answer.variables === type,
+    onPress: () => answer.mutate(type),
+    className: 'grow',
+  });
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={displayName} />
+        <Text variant="heading" className="flex-1">
+          {displayName}
+        </Text>
+      </View>
+      <ErrorLine message={answer.error?.message} />
+      <View className="flex-row flex-wrap gap-3">
+        <Button variant="secondary" {...button('deny', 'Deny')} />
+        <Button {...button('approve', 'Approve')} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { Loading } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { useRide } from '../../../store/rideStore';
+import { useTextScale } from '../../../theme/useTextScale';
+import { TILE_GAP, layOutTiles } from '../tileLayout';
+import { RiderTile, TILE_TEXT_SCALE } from './RiderTile';
+
+export function RiderGrid() {
+  const riders = useRide((ride) => ride.riders);
+  const rideName = useRide((ride) => ride.ride?.name);
+  const textScale = Math.min(useTextScale(), TILE_TEXT_SCALE);
+  const [area, setArea] = useState<LayoutRectangle>();
+  if (riders.length === 0) return <Loading label="Connecting to the ride" />;
+
+  const alone = riders.length === 1;
+  const layout = layOutTiles(alone ? 2 : riders.length, area ?? { width: 0, height: 0 }, textScale);
+  return (
+    <ScrollView
+      tabIndex={0}
+      className="flex-1"
+      alwaysBounceVertical={false}
+      showsVerticalScrollIndicator={false}
+      // A screen that is covered measures as nothing in a browser.
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setArea(nativeEvent.layout)}
+      contentContainerStyle={{ gap: TILE_GAP, opacity: area ? 1 : 0 }}
+      contentContainerClassName="flex-row flex-wrap justify-center"
+    >
+      {riders.map((rider) => (
+        <RiderTile key={rider.userId} rider={rider} layout={layout} />
+      ))}
+      {alone && (
+        <View
+          style={{ width: layout.width, minHeight: layout.height }}
+          className="justify-center gap-1 rounded-3xl border-2 border-dashed border-line p-3"
+        >
+          <Text variant="strong" className="text-center" maxFontSizeMultiplier={TILE_TEXT_SCALE}>
+            Just you so far
+          </Text>
+          <Text variant="detail" tone="muted" className="text-center" maxFontSizeMultiplier={TILE_TEXT_SCALE}>
+            Friends can search for “{rideName}” and ask to join.
+          </Text>
+        </View>
+      )}
+    </ScrollView>
+  );
+}

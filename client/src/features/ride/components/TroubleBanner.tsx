@@ -1,0 +1,51 @@
+import type { Snapshot } from '@gcv/engine';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Phone from 'lucide-react-native/icons/phone';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { Banner, type BannerContent } from '../../../components/Banner';
+import { microphoneAdvice } from '../../../services/microphoneAdvice';
+import { useRide } from '../../../store/rideStore';
+import { runCommand } from '../runCommand';
+
+// If access is still off, the outcome's notice leads to Settings.
+const resume = { title: 'Tap to resume', run: () => runCommand({ type: 'retryAudio' }) };
+const stopped = (title: string, hint: string): BannerContent => ({
+  tone: 'danger',
+  icon: MicOff,
+  title,
+  hint,
+  action: resume,
+});
+
+const MICROPHONE: Record<Snapshot['microphone'], BannerContent | null> = {
+  starting: null,
+  ready: null,
+  off: stopped('Audio is off', 'You cannot hear the pack, or be heard.'),
+  interrupted: stopped('Audio was interrupted', 'You cannot hear the pack, or be heard.'),
+  failed: stopped('The microphone stopped', microphoneAdvice()),
+  denied: stopped('The microphone is blocked', 'Allow it in Settings, then resume.'),
+};
+
+const ON_CALL: BannerContent = {
+  tone: 'warning',
+  icon: Phone,
+  title: 'On a phone call',
+  hint: 'The ride carries on when you hang up.',
+};
+const NO_SIGNAL: BannerContent = {
+  tone: 'warning',
+  icon: WifiOff,
+  title: 'No signal',
+  hint: 'Keep riding. It reconnects by itself.',
+};
+
+function troubleOf({ onCall, microphone, signal }: Snapshot) {
+  if (onCall) return ON_CALL;
+  return MICROPHONE[microphone] ?? (signal === 'reconnecting' ? NO_SIGNAL : null);
+}
+
+/** Why the rider is cut off from the pack, for as long as they are. */
+export function TroubleBanner() {
+  const trouble = useRide(troubleOf);
+  return trouble && <Banner {...trouble} />;
+}

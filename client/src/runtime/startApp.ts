@@ -1,0 +1,44 @@
+import { AppState } from 'react-native';
+import { queryClient } from '../api';
+import { recheckAccount } from '../api/refreshAccount';
+import { reportRideChanges } from '../features/ride/reportRideChanges';
+import { headphonesQuestion } from '../services/headphones';
+import { loadAccount, useAccountStore } from '../store/accountStore';
+import { useRide } from '../store/rideStore';
+import { loadSettings, useSettingsStore } from '../store/settingsStore';
+import { rideSession } from './session';
+
+function applySettings() {
+  const { settings, wearsHeadphones } = useSettingsStore.getState();
+  void rideSession.dispatch({ type: 'configure', settings });
+  if (headphonesQuestion.needed) headphonesQuestion.answer(wearsHeadphones ?? false);
+}
+
+function onSignedIn() {
+  void rideSession.dispatch({ type: 'restore' });
+  recheckAccount();
+}
+
+function onSignedOut() {
+  // However the session ended, the microphone must not stay open behind Sign in.
+  void rideSession.dispatch({ type: 'leave' });
+  queryClient.removeQueries();
+}
+
+/** Loads what the device has stored, and keeps the ride session in step with the settings and the account. */
+export async function startApp() {
+  useRide.subscribe(reportRideChanges);
+  await loadSettings();
+  applySettings();
+  useSettingsStore.subscribe(applySettings);
+
+  useAccountStore.subscribe(({ status }, before) => {
+    if (status === before.status) return;
+    if (status === 'signedIn') onSignedIn();
+    else if (before.status === 'signedIn') onSignedOut();
+  });
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active' && useAccountStore.getState().status === 'signedIn') recheckAccount();
+  });
+  await loadAccount();
+}

@@ -1,0 +1,5 @@
+export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Whole kilometres, since a ride's position is stored only to about one. */
+export const formatDistance = (distanceM: number) =>
+  distanceM < 1000 ? 'Under 1 km' : `${Math.round(distanceM / 1000)} km`;
