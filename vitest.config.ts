@@ -9,7 +9,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{protocol,engine,adapters,server,client,bench,scripts}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', 'client/native-tests/**', 'server/service-tests/**'],
+          exclude: ['**/node_modules/**', 'client/native-tests/**', 'server/{service,package}-tests/**'],
           setupFiles: ['scripts/seedPropertyTests.ts'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
@@ -19,6 +19,7 @@ export default defineConfig({
       { test: { name: 'browser', include: ['e2e/**/*.test.ts'], ...slow } },
       { test: { name: 'native', include: ['client/native-tests/**/*.test.ts'], ...slow } },
       { test: { name: 'services', include: ['server/service-tests/**/*.test.ts'], ...slow } },
+      { test: { name: 'package', include: ['server/package-tests/**/*.test.ts'], ...slow } },
     ],
   },
 });

@@ -13,6 +13,7 @@ import { logRequests } from './middleware/log.middleware';
 import { requireSession } from './middleware/session.middleware';
 import { apiRouter } from './routes/api.routes';
 import { docsRouter } from './routes/docs.routes';
+import { createSongsRouter } from './routes/song.routes';
 import { webRouter } from './routes/web.routes';
 import type { AccountRides } from './services/account.service';
 
@@ -37,6 +38,7 @@ export function createApp(context: ServerContext, rides: AccountRides & { router
       ...billingControllers(context, rides),
     }),
     rides.router,
+    createSongsRouter(context),
   );
   app.use(JSON_PATHS, refuseUnknownPath);
 

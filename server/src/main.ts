@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { parseArgs } from 'node:util';
 import dotenv from 'dotenv';
 import { description, name, version } from '../../package.json';

@@ -33,3 +33,10 @@ export function apiCaller(url: string, token?: string, headers: Record<string, s
     return reply as never;
   };
 }
+
+/** The code that a call was refused with, or "ok". */
+export const outcomeOf = (call: Promise<unknown>): Promise<ErrorCode | 'ok'> =>
+  call.then(
+    () => 'ok',
+    (error: unknown) => (error instanceof Refusal ? error.code : Promise.reject(error)),
+  );

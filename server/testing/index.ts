@@ -1,3 +1,4 @@
 export * from './apiCaller';
+export * from './command';
 export * from './storage';
 export * from './testServer';

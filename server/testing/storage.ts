@@ -4,7 +4,7 @@ import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { dependencies } from '../package.json';
+import { dependencies } from '../../package.json';
 import type { Database } from '../src/db/database';
 import { startPglite } from '../src/db/embedded';
 
@@ -37,4 +37,15 @@ export async function createPostgresDatabase(serverUrl: string): Promise<string>
   await client.connect();
   await client.query(`CREATE DATABASE ${name}`).finally(() => client.end());
   return Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href;
+}
+
+/** Every row of every table as text, with binary columns decoded, to search for what must not be kept. */
+export async function dumpTables(db: Database): Promise<string> {
+  const tables = await db.query<{ tablename: string }>(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`);
+  const rows = [];
+  for (const { tablename } of tables) rows.push(...(await db.query<object>(`SELECT * FROM ${tablename}`)));
+  return rows
+    .flatMap(Object.values)
+    .map((value) => (Buffer.isBuffer(value) ? value.toString() : JSON.stringify(value)))
+    .join('\n');
 }

@@ -24,7 +24,10 @@ export const settingsSchema = z.object({
     .transform((path) => resolve(path))
     .prefault('.data')
     .describe('Folder of the embedded database (.data)'),
-  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database')
+  // Not parsed as a URL: the form for a Unix socket has no host.
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
     .optional()
     .describe('PostgreSQL, in place of the embedded database'),
   REDIS_URL: address(/^rediss?$/, 'redis://host:6379')

@@ -12,7 +12,7 @@ const CLIENT_SECRET_LIFE_MS = 300_000;
 
 const claimsSchema = z.object({
   sub: z.string().min(1),
-  nonce: z.string(),
+  nonce: z.base64url(),
   email: emailSchema.nullable().catch(null),
   // Apple sends either a boolean or its name.
   email_verified: z.unknown().optional(),

@@ -28,10 +28,15 @@ export function createRateLimiter(clock: Clock, redis: Redis | undefined): RateL
   };
 }
 
+const WAIT_UNITS = [
+  ['hour', 3_600_000],
+  ['minute', 60_000],
+  ['second', 1000],
+] as const;
+
 /** A refusal that says how long to wait. */
 export function tooSoon(retryAfterMs: number): ApiError {
-  const seconds = Math.ceil(retryAfterMs / 1000);
-  const [amount, unit] = seconds < 60 ? [seconds, 'second'] : [Math.ceil(seconds / 60), 'minute'];
-  const wait = new Intl.RelativeTimeFormat('en').format(amount, unit as Intl.RelativeTimeFormatUnit);
+  const [unit, unitMs] = WAIT_UNITS.find(([, each]) => retryAfterMs > 2 * each) ?? WAIT_UNITS[2];
+  const wait = new Intl.RelativeTimeFormat('en').format(Math.ceil(retryAfterMs / unitMs), unit);
   return new ApiError('rate_limited', { message: `Too many tries. Try again ${wait}`, retryAfterMs });
 }
