@@ -1,5 +1,6 @@
 import { AUDIO, DUCKING } from '@gcv/protocol';
-import type { Cancel, Clock, SystemDuck } from '../ports';
+import type { Clock, SystemDuck } from '../ports';
+import { Timer } from '../timer';
 
 /** Inside the promised 50 ms, and slow enough that even bass does not click. */
 const DOWN_MS = 30;
@@ -19,20 +20,22 @@ export class Ducker {
   private gain = 1;
   private wantedAtMs = 0;
   private steppedAtMs = -Infinity;
-  private cancelLease: Cancel | undefined;
+  private readonly lease: Timer;
 
   constructor(
     private readonly clock: Clock,
     private readonly system: SystemDuck,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    this.lease = new Timer(clock);
+  }
 
   setWanted(wanted: boolean): void {
     if (wanted) this.wantedAtMs = this.clock.nowMs();
     if (wanted === this.lowered) return;
     this.lowered = wanted;
     if (wanted) this.watchLease();
-    else this.cancelLease?.();
+    else this.lease.clear();
     this.system.setDucked(wanted);
     this.onChange();
   }
@@ -56,7 +59,7 @@ export class Ducker {
 
   private watchLease(): void {
     const watchedMs = this.wantedAtMs;
-    this.cancelLease = this.clock.after(watchedMs + LEASE_MS - this.clock.nowMs(), () =>
+    this.lease.set(watchedMs + LEASE_MS - this.clock.nowMs(), () =>
       this.wantedAtMs === watchedMs ? this.setWanted(false) : this.watchLease(),
     );
   }

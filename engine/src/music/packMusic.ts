@@ -1,5 +1,6 @@
 import type { EventReply, PlaybackChange, QueueItem } from '@gcv/protocol';
-import type { AudioOutput, Cancel, Clock, MusicPlayer, SystemDuck } from '../ports';
+import type { AudioOutput, Clock, MusicPlayer, SystemDuck } from '../ports';
+import { Timer } from '../timer';
 import { Ducker } from './ducker';
 import { isLocalSong } from './localCatalogue';
 import { LocalPlayer } from './localPlayer';
@@ -26,8 +27,8 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
   let pausedHere = false;
   let disposed = false;
   let output: AudioOutput = 'speaker';
-  let cancelTick: Cancel | undefined;
 
+  const tick = new Timer(clock);
   const shared = new SharedQueue(link, refresh);
   const ducker = new Ducker(clock, ports.systemDuck, publish);
   const localPlayer = new LocalPlayer(clock);
@@ -77,10 +78,9 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
   }
 
   function publish(): void {
-    cancelTick?.();
+    tick.clear();
     if (disposed) return;
-    if (shared.playback.playing)
-      cancelTick = clock.after(VIEW_EVERY_MS - (shared.positionMs() % VIEW_EVERY_MS) + 1, publish);
+    if (shared.playback.playing) tick.set(VIEW_EVERY_MS - (shared.positionMs() % VIEW_EVERY_MS) + 1, publish);
     const next = makeView();
     if ((Object.keys(next) as (keyof MusicView)[]).every((key) => next[key] === view[key])) return;
     view = next;

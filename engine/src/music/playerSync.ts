@@ -1,5 +1,6 @@
 import { LINK, MUSIC, type PlaybackChange } from '@gcv/protocol';
-import type { Cancel, Clock, MusicPlayer, Playability } from '../ports';
+import type { Clock, MusicPlayer, Playability } from '../ports';
+import { Timer } from '../timer';
 import { isEnding, riderCommands, toReading, type PlayerGoal, type Reading } from './riderCommands';
 import { SeekPlanner } from './seekPlanner';
 
@@ -33,13 +34,15 @@ export class PlayerSync {
   private disturbedAtMs = -Infinity;
   private isLooking = false;
   private isNudged = false;
-  private cancelPoll: Cancel | undefined;
+  private readonly poll: Timer;
 
   constructor(
     private readonly clock: Clock,
     private readonly player: MusicPlayer,
     private readonly owner: PlayerOwner,
-  ) {}
+  ) {
+    this.poll = new Timer(clock);
+  }
 
   /** The goal may have changed. Silence never waits for a load. */
   nudge(): void {
@@ -58,14 +61,14 @@ export class PlayerSync {
   private async look(): Promise<void> {
     if (this.isLooking) return;
     this.isLooking = true;
-    this.cancelPoll?.();
+    this.poll.clear();
     do {
       const wasNudged = this.isNudged;
       this.isNudged = false;
       if (this.owner.goal()) await this.step(wasNudged);
     } while (this.isNudged);
     this.isLooking = false;
-    if (this.owner.goal()) this.cancelPoll = this.clock.after(POLL_MS, () => void this.look());
+    if (this.owner.goal()) this.poll.set(POLL_MS, () => void this.look());
   }
 
   private async step(wasNudged: boolean): Promise<void> {

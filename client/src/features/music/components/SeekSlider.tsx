@@ -19,6 +19,7 @@ export function SeekSlider({ label, valueText, seconds, totalSeconds, onMove }: 
       style={{ height: 56 }}
       value={seconds}
       maximumValue={totalSeconds}
+      hitSlop={8}
       tapToSeek
       onValueChange={onMove}
       minimumTrackTintColor={palette.primaryInk}
