@@ -79,13 +79,16 @@ export class RideLink {
     return this.channel?.isOpen ?? false;
   }
 
-  start(token: string | null): void {
-    if (this.ended) return;
-    if (token === null) return this.end('signed_out');
-    this.token = token;
-    this.stopWatchingNetwork = this.ports.network.onChange(() => this.redialNow());
-    this.awaitSilence();
-    this.dial();
+  start(storedToken: Promise<string | null>): void {
+    const begin = (token: string | null) => {
+      if (this.ended) return;
+      if (token === null) return this.end('signed_out');
+      this.token = token;
+      this.stopWatchingNetwork = this.ports.network.onChange(() => this.redialNow());
+      this.awaitSilence();
+      this.dial();
+    };
+    void storedToken.then(begin, () => begin(null));
   }
 
   /** Drops the present socket or attempt, which is bound to a network that may be gone, and starts afresh. */
