@@ -6,6 +6,13 @@ export const LIMITS = {
   socketMessageBytes: 8192,
   /** Arrays and objects within one another. The deepest real message, a snapshot, has five levels. */
   socketMessageDepth: 8,
+  /** From a socket opening to its handshake being accepted. */
+  socketHelloMs: 10_000,
+  /** Of any kind, from one socket. Voice is 4 kB a second. */
+  socketInput: { bytes: 524_288, withinMs: 5000 },
+  /** Waiting to be sent to one socket. A snapshot with the largest possible queue is under half of this. */
+  socketBacklogBytes: 1_048_576,
+  socketsPerServer: 10_000,
   /** A 20 ms frame is about 60 bytes. */
   voicePayloadBytes: 400,
   /** One visible character can be dozens of code units (a family emoji is 11); more is an attack on layout. */
@@ -25,6 +32,8 @@ export const LIMITS = {
     codesPerIp: { count: 200, windowMs: 600_000 },
     codesPerAddress: { count: 10, windowMs: 3_600_000 },
     codesPerAddressDaily: { count: 30, windowMs: 86_400_000 },
+    socketsPerIp: { count: 1200, windowMs: 60_000 },
+    handshakesPerAccount: { count: 120, windowMs: 60_000 },
     callsPerAccount: { count: 600, windowMs: 60_000 },
     songSearchesPerAccount: { count: 120, windowMs: 60_000 },
     familyCodesPerAccount: { count: 30, windowMs: 3_600_000 },

@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import type { RateName } from '../services/rate-limit.service';
 
 /** One subscriber holds a whole IPv6 /64, so that counts as one address. */
-function subscriberOf(ip: string): string {
+export function subscriberOf(ip: string): string {
   // Some proxies add the caller's port, which changes with every connection.
   const bare = ip.replace(/^([\d.]+|\[.+\]):\d+$/, '$1').replace(/[[\]]/g, '');
   return ipaddr.isValid(bare) ? ipaddr.process(bare).toByteArray().slice(0, 8).join('.') : 'unknown';

@@ -1,0 +1,91 @@
+import { RideHub, type RideStore } from '@gcv/engine';
+import type { Refusal } from '@gcv/protocol';
+import type { ServerContext } from '../context';
+import { loadRide } from '../services/ride-record.service';
+import { changeRide } from '../services/ride-store.service';
+
+/** Which rides this process carries. */
+export interface Placement {
+  /** This server's address, when there are several. */
+  url?: string;
+  /** Takes the ride unless another server has it, and then gives that server's address. */
+  claim(rideId: string): Promise<string | undefined>;
+}
+
+/** The hubs of the rides that this process carries. */
+export class Hubs {
+  private readonly open = new Map<string, { hub: RideHub; revision: number }>();
+  private isClosed = false;
+
+  constructor(
+    private readonly context: ServerContext,
+    private readonly placement: Placement,
+  ) {}
+
+  /** The newest revision that each hub has been given. */
+  revisions(): Map<string, number> {
+    return new Map([...this.open].map(([rideId, { revision }]) => [rideId, revision]));
+  }
+
+  has(rideId: string): boolean {
+    return this.open.has(rideId);
+  }
+
+  async find(rideId: string): Promise<RideHub | Refusal> {
+    return this.open.get(rideId)?.hub ?? this.sync(rideId);
+  }
+
+  /** Makes the ride's hub agree with the database, by opening, updating or closing it. */
+  async sync(rideId: string): Promise<RideHub | Refusal> {
+    const serverUrl = await this.placement.claim(rideId);
+    if (serverUrl) {
+      this.release(rideId);
+      return { code: 'moved', serverUrl };
+    }
+    const hadHub = this.open.has(rideId);
+    const record = await loadRide(this.context.db, rideId);
+    if (this.isClosed) return { code: 'unavailable' };
+    const hub = this.open.get(rideId)?.hub;
+    // The ride may have ended while it was being read.
+    if (hadHub && !hub) return this.sync(rideId);
+    if (record && hub) {
+      this.noteRevision(rideId, record.revision);
+      hub.update(record);
+    }
+    if (!record || record.endedAtMs !== null) return { code: 'ride_ended' };
+    if (hub) return hub;
+
+    const opened = new RideHub(record, {
+      clock: this.context.clock,
+      store: this.store,
+      onEnded: () => this.open.delete(rideId),
+      onError: (err) => this.context.logger.warn({ err, rideId }, 'A change to a ride failed'),
+    });
+    this.open.set(rideId, { hub: opened, revision: record.revision });
+    return opened;
+  }
+
+  /** Closes the ride's sockets without a reason, so that its riders dial again. */
+  release(rideId: string): void {
+    this.open.get(rideId)?.hub.close();
+    this.open.delete(rideId);
+  }
+
+  close(): void {
+    this.isClosed = true;
+    for (const rideId of this.open.keys()) this.release(rideId);
+  }
+
+  private readonly store: RideStore = {
+    apply: async (rideId, action) => {
+      const result = await changeRide(this.context, rideId, action, this.placement.url);
+      this.noteRevision(rideId, result.record.revision);
+      return result;
+    },
+  };
+
+  private noteRevision(rideId: string, revision: number): void {
+    const entry = this.open.get(rideId);
+    if (entry) entry.revision = Math.max(entry.revision, revision);
+  }
+}

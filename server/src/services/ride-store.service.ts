@@ -1,0 +1,49 @@
+import { applyRideAction, seatSeeker, type RideAction, type RideResult, type Standing } from '@gcv/engine';
+import type { ServerContext } from '../context';
+import type { Queryable } from '../db/database';
+import { ApiError } from '../errors';
+import { isEntitled } from './entitlement.service';
+import { loadRide, saveRide } from './ride-record.service';
+
+/**
+ * Locks the account until the transaction ends, so that two rides cannot both find it free. Whoever also locks a
+ * ride does that first.
+ */
+export async function lockStanding(tx: Queryable, userId: string, rideId: string, nowMs: number): Promise<Standing> {
+  await tx.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  const [busy] = await tx.query<Pick<Standing, 'elsewhere'>>(
+    `SELECT 'ride' AS elsewhere FROM memberships WHERE user_id = $1 AND state = 'riding' AND ride_id <> $2
+     UNION ALL
+     SELECT 'request' FROM join_requests WHERE user_id = $1 AND state = 'pending' AND ride_id <> $2`,
+    [userId, rideId],
+  );
+  return { entitled: await isEntitled(tx, userId, nowMs), elsewhere: busy?.elsewhere ?? null };
+}
+
+/**
+ * Applies the ride rules to the stored ride, under a lock on its row. A hub names its server as `carrierUrl`, so
+ * that one which has lost the ride to another server cannot drop the riders that it no longer hears.
+ */
+export function changeRide(
+  { db, clock }: ServerContext,
+  rideId: string,
+  action: RideAction,
+  carrierUrl?: string,
+): Promise<RideResult> {
+  return db.transaction(async (tx) => {
+    const [locked] = await tx.query<{ server_url: string | null }>(
+      'SELECT server_url FROM rides WHERE id = $1 FOR NO KEY UPDATE',
+      [rideId],
+    );
+    if (!locked) throw new ApiError('not_found');
+    if (carrierUrl && locked.server_url && locked.server_url !== carrierUrl) throw new ApiError('unavailable');
+
+    const before = (await loadRide(tx, rideId))!;
+    const nowMs = Math.floor(clock.nowMs());
+    const seekerId = seatSeeker(before, action);
+    const standing = seekerId ? await lockStanding(tx, seekerId, rideId, nowMs) : null;
+    const result = applyRideAction(before, action, { nowMs, standing });
+    if (result.record !== before) await saveRide(tx, before, result.record);
+    return result;
+  });
+}

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { mayReturn, newRideRecord, type Member } from '@gcv/engine';
+import type { Account, ApiParsedInput, ApiReply, RideLabel } from '@gcv/protocol';
+import type { ServerContext } from '../context';
+import type { Queryable } from '../db/database';
+import { ApiError } from '../errors';
+import { roundPosition } from './ride-nearby.service';
+import { saveRide } from './ride-record.service';
+import { endingsOf, foldForSearch } from './ride-search.service';
+import { changeRide, lockStanding } from './ride-store.service';
+
+/** Creating the same ride again within this time is a second tap, or a retry after a time-out. */
+const REPEAT_WINDOW_MS = 60_000;
+
+type CreatedRide = ApiReply<'createRide'>;
+
+async function displayNameOf(db: Queryable, userId: string): Promise<string> {
+  const [user] = await db.query<{ name: string | null }>('SELECT display_name AS name FROM users WHERE id = $1', [
+    userId,
+  ]);
+  if (!user) throw new ApiError('signed_out');
+  if (user.name === null) throw new ApiError('name_needed');
+  return user.name;
+}
+
+export function createRide(
+  { db, clock }: ServerContext,
+  userId: string,
+  input: ApiParsedInput<'createRide'>,
+): Promise<CreatedRide> {
+  const { id = randomUUID(), name } = input;
+  const place = input.visible && input.position ? roundPosition(input.position) : null;
+  const visible = place !== null;
+  const searchName = foldForSearch(name);
+
+  return db.transaction(async (tx) => {
+    const nowMs = Math.floor(clock.nowMs());
+    const { entitled, elsewhere } = await lockStanding(tx, userId, id, nowMs);
+    const [repeated] = await tx.query<CreatedRide>(
+      `SELECT id, name, visible FROM memberships JOIN rides ON id = ride_id
+       WHERE user_id = $1 AND memberships.state = 'riding' AND created_by = $1
+         AND (id = $2 OR (name = $3 AND visible = $4 AND created_at > $5))`,
+      [userId, id, name, visible, new Date(nowMs - REPEAT_WINDOW_MS)],
+    );
+    if (repeated) return repeated;
+    if (!entitled) throw new ApiError('no_entitlement');
+    const displayName = await displayNameOf(tx, userId);
+    if (elsewhere) throw new ApiError(elsewhere === 'ride' ? 'already_in_ride' : 'request_pending');
+
+    const [created] = await tx.query<CreatedRide>(
+      `WITH ride AS (
+         INSERT INTO rides (id, name, search_name, created_by, visible, lat, lng, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT (id) DO NOTHING RETURNING id, name, visible
+       ), endings AS (
+         INSERT INTO ride_name_endings (ride_id, ending, is_whole, min_length, created_at)
+         SELECT id, ending, is_whole, min_length, $8
+         FROM ride, json_to_recordset($9) AS (ending text, is_whole boolean, min_length int)
+       )
+       SELECT * FROM ride`,
+      [
+        id,
+        name,
+        searchName,
+        userId,
+        visible,
+        place?.lat,
+        place?.lng,
+        new Date(nowMs),
+        JSON.stringify(endingsOf(searchName)),
+      ],
+    );
+    if (!created) throw new ApiError('invalid_input', { message: 'That ride id was already used. Start a new ride' });
+    await saveRide(tx, undefined, newRideRecord({ id, name, host: { userId, displayName } }, nowMs));
+    return created;
+  });
+}
+
+export async function askToJoin(context: ServerContext, userId: string, rideId: string) {
+  const displayName = await displayNameOf(context.db, userId);
+  return changeRide(context, rideId, { type: 'ask', userId, displayName, requestId: randomUUID() });
+}
+
+export async function ridesOf(
+  { db, clock }: ServerContext,
+  userId: string,
+): Promise<Pick<Account, 'activeRide' | 'awaitedRide'>> {
+  const rides = await db.query<RideLabel & { state: Member['state'] | 'pending'; left_at: Date | null }>(
+    `SELECT id, name, own.state, left_at FROM rides JOIN (
+       SELECT ride_id, state, left_at FROM memberships WHERE user_id = $1 AND state IN ('riding', 'dropped')
+       UNION ALL
+       SELECT ride_id, state, NULL FROM join_requests WHERE user_id = $1 AND state = 'pending'
+     ) own ON id = ride_id
+     WHERE ended_at IS NULL ORDER BY left_at DESC NULLS FIRST`,
+    [userId],
+  );
+  // A seat or a request comes first, and rules out going back to a ride that the rider dropped out of.
+  const [ride] = rides;
+  const label = ride ? { id: ride.id, name: ride.name } : null;
+  if (!ride || ride.state === 'pending') return { activeRide: null, awaitedRide: label };
+  const member = { state: ride.state, leftAtMs: ride.left_at?.getTime() ?? null };
+  return { activeRide: ride.state === 'riding' || mayReturn(member, clock.nowMs()) ? label : null, awaitedRide: null };
+}
+
+/** The open rides whose record names this account. */
+async function ridesNaming(db: Queryable, userId: string): Promise<string[]> {
+  const rides = await db.query<{ id: string }>(
+    `SELECT id FROM rides WHERE ended_at IS NULL AND id IN (
+       SELECT ride_id FROM memberships WHERE user_id = $1 UNION SELECT ride_id FROM join_requests WHERE user_id = $1
+     )`,
+    [userId],
+  );
+  return rides.map(({ id }) => id);
+}
+
+type OnChange = (rideId: string) => Promise<void>;
+
+/** Takes an account out of every open ride, and erases the position of any ride that it started. */
+export async function forgetRider(context: ServerContext, userId: string, onChange: OnChange): Promise<void> {
+  await context.db.query(
+    'UPDATE rides SET visible = false, lat = NULL, lng = NULL WHERE created_by = $1 AND lat IS NOT NULL',
+    [userId],
+  );
+  for (const rideId of await ridesNaming(context.db, userId)) {
+    await changeRide(context, rideId, { type: 'forget', userId });
+    await onChange(rideId);
+  }
+}
+
+/** Names are read from `users`, so a new revision is all that a hub needs to show a new one. */
+export async function renameRider({ db }: ServerContext, userId: string, onChange: OnChange): Promise<void> {
+  for (const rideId of await ridesNaming(db, userId)) {
+    await db.query('UPDATE rides SET revision = revision + 1 WHERE id = $1', [rideId]);
+    await onChange(rideId);
+  }
+}
