@@ -72,6 +72,7 @@ const config: ExpoConfig = {
         android: { minSdkVersion: 31, usesCleartextTraffic: EXPO_PUBLIC_SERVER_URL?.startsWith('http:') ?? false },
       },
     ],
+    './plugins/withSurfaces',
     ...(firebaseFiles ? FIREBASE_PACKAGES : []),
   ],
   extra: { crashReports: Boolean(firebaseFiles) },

@@ -5,32 +5,49 @@ import type { Answer } from './answers';
 export const ANSWER_WITHIN_MS = 2800;
 
 interface ActionRule {
+  label: string;
+  /** An SF Symbol's name. */
+  symbol: string;
   command: Command;
   /** When native code closes the send gate itself: before it asks JavaScript, or once it has stopped waiting. */
   closesGate: 'first' | 'unanswered' | 'never';
   unanswered: Answer;
 }
 
-/** What a surface can ask for. Each one sets a state, so a repeat or a stale button never does the opposite. */
+const musicAction = (action: 'play' | 'pause' | 'skip', label: string, symbol: string): ActionRule => ({
+  label,
+  symbol,
+  command: { type: 'playback', change: { action } },
+  closesGate: 'never',
+  unanswered: 'musicUnanswered',
+});
+
+/** What a surface can ask for. Mute is set, never toggled, so a repeat or a stale button cannot do the opposite. */
 export const ACTIONS = {
-  mute: { command: { type: 'mute' }, closesGate: 'first', unanswered: 'muteUnanswered' },
-  unmute: { command: { type: 'unmute' }, closesGate: 'unanswered', unanswered: 'unmuteUnanswered' },
-  leave: { command: { type: 'leave' }, closesGate: 'first', unanswered: 'leaveUnanswered' },
-  play: {
-    command: { type: 'playback', change: { action: 'play' } },
-    closesGate: 'never',
-    unanswered: 'musicUnanswered',
+  mute: {
+    label: 'Mute',
+    symbol: 'mic.slash.fill',
+    command: { type: 'mute' },
+    closesGate: 'first',
+    unanswered: 'muteUnanswered',
   },
-  pause: {
-    command: { type: 'playback', change: { action: 'pause' } },
-    closesGate: 'never',
-    unanswered: 'musicUnanswered',
+  unmute: {
+    label: 'Unmute',
+    symbol: 'mic.fill',
+    command: { type: 'unmute' },
+    closesGate: 'unanswered',
+    unanswered: 'unmuteUnanswered',
   },
-  skip: {
-    command: { type: 'playback', change: { action: 'skip' } },
-    closesGate: 'never',
-    unanswered: 'musicUnanswered',
+  leave: {
+    label: 'Leave ride',
+    symbol: 'rectangle.portrait.and.arrow.right',
+    command: { type: 'leave' },
+    closesGate: 'first',
+    unanswered: 'leaveUnanswered',
   },
-} as const satisfies Record<string, ActionRule>;
+  play: musicAction('play', 'Play', 'play.fill'),
+  pause: musicAction('pause', 'Pause', 'pause.fill'),
+  skip: musicAction('skip', 'Skip', 'forward.fill'),
+} satisfies Record<string, ActionRule>;
 
 export type Action = keyof typeof ACTIONS;

@@ -14,7 +14,6 @@ export const ANSWERS = {
   done: 'Done.',
   failed: "That didn't go through.",
   earlierRide: 'That was for an earlier ride, so nothing changed.',
-  tooLate: 'That reached the phone too late, so nothing changed.',
   muteUnanswered: "The app isn't answering, but your microphone is muted.",
   unmuteUnanswered: "The app isn't answering. You're muted.",
   leaveUnanswered: "The app isn't answering. You're muted, but still in the ride.",
@@ -22,3 +21,12 @@ export const ANSWERS = {
 } as const;
 
 export type Answer = keyof typeof ANSWERS;
+
+/** What the watch shows when the phone's JavaScript has no part in it. */
+export const WATCH_WORDS = {
+  phoneOutOfReach: 'iPhone out of reach',
+  phoneDidNotAnswer: "Your iPhone didn't answer. Your microphone may still be live.",
+  tooLate: 'That reached your iPhone too late, so nothing changed.',
+  startOnPhone: 'Start or join a ride on your iPhone',
+  widgetDescription: 'Mutes your microphone in the ride.',
+} as const;

@@ -1,16 +1,6 @@
 import type { Cue, RiderView, Snapshot } from '@gcv/engine';
 import type { Action } from './actions';
 
-/** `symbol` is an SF Symbol's name. */
-export const BUTTONS = {
-  mute: { label: 'Mute', symbol: 'mic.slash.fill' },
-  unmute: { label: 'Unmute', symbol: 'mic.fill' },
-  leave: { label: 'Leave ride', symbol: 'rectangle.portrait.and.arrow.right' },
-  play: { label: 'Play', symbol: 'play.fill' },
-  pause: { label: 'Pause', symbol: 'pause.fill' },
-  skip: { label: 'Skip', symbol: 'forward.fill' },
-} as const satisfies Record<Action, { label: string; symbol: string }>;
-
 /** The live activity and Android's notification. It names no speaker: both systems ration updates. */
 export interface Panel {
   rideKey: string;
@@ -25,7 +15,8 @@ export interface Panel {
 export interface WatchFace {
   panel: Panel | null;
   riders: { id: string; name: string; label: string; symbol: string; speaking: boolean }[];
-  alert: ({ count: number } & WatchAlert) | null;
+  /** Set only in the one face in which it happens. */
+  alert: WatchAlert | null;
 }
 
 interface WatchAlert {
@@ -101,6 +92,6 @@ function watchRowOf(rider: RiderView): WatchFace['riders'][number] {
   };
 }
 
-export function watchFaceOf({ riders, cue }: Snapshot, panel: Panel | null): WatchFace {
-  return { panel, riders: riders.map(watchRowOf), alert: cue && { count: cue.count, ...WATCH_ALERTS[cue.name] } };
+export function watchFaceOf({ riders }: Snapshot, panel: Panel | null, newCue: Cue | null): WatchFace {
+  return { panel, riders: riders.map(watchRowOf), alert: newCue && WATCH_ALERTS[newCue] };
 }

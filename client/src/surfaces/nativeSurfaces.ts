@@ -1,29 +1,12 @@
 import type { Outcome, RideSession, Snapshot } from '@gcv/engine';
-import { type Action, ACTIONS } from './actions';
+import type { rideSurfaces, SurfaceCommand } from '../../modules/ride-surfaces';
+import { ACTIONS } from './actions';
 import { type Answer, ANSWERS } from './answers';
 import { panelOf, watchFaceOf } from './display';
 
-export interface SurfaceCommand {
-  id: number;
-  action: Action;
-  /** The ride that native code knew of when the rider asked. */
-  rideKey: string;
-  /** Whether the rider was muted then, which is before native code closed the gate for this command. */
-  wasMuted: boolean;
-}
-
-/** The ride-surfaces module. Every call is synchronous, and all waiting is done natively. */
-export interface NativeSurfaces {
+export type NativeSurfaces = Pick<typeof rideSurfaces, 'isWaiting' | 'complete' | 'showPanel' | 'showWatchFace'> & {
   addListener(event: 'command', listener: (command: SurfaceCommand) => void): unknown;
-  /** False once the command has timed out. */
-  isWaiting(id: number): boolean;
-  /** False if the command had timed out, so that the rider was told something else. */
-  complete(id: number, sentence: string): boolean;
-  /** A `Panel` as JSON, or null outside a ride. It is also how native code knows that there is a ride. */
-  showPanel(json: string | null): void;
-  /** A `WatchFace` as JSON. Only iOS has it. */
-  showWatchFace?(json: string): void;
-}
+};
 
 function answerFor(outcome: Outcome, wasMuted: boolean): Answer {
   // The session can hear of the closed gate before the command that closed it.
@@ -43,23 +26,27 @@ function trackRideKey(): (snapshot: Snapshot) => string | null {
   };
 }
 
-function onChange<Value>(show: (value: Value) => void): (value: Value) => void {
-  let shown: Value | undefined;
-  return (value) => {
-    if (value !== shown) show((shown = value));
-  };
-}
-
 /** Runs the commands of the assistant, live activity, watch and notification, and keeps them showing the ride. */
 export function connectNativeSurfaces(session: RideSession, native: NativeSurfaces): void {
   const rideKeyOf = trackRideKey();
-  const showPanel = onChange((json: string | null) => native.showPanel(json));
-  const showWatchFace = onChange((json: string) => native.showWatchFace?.(json));
+  let shownPanel: string | null | undefined;
+  let shownFace: string | undefined;
+  let cueCount = session.snapshot().cue?.count;
 
+  // The snapshot changes every second while music plays, and neither display shows the position.
   function show(snapshot: Snapshot): void {
     const panel = panelOf(snapshot, rideKeyOf(snapshot));
-    showPanel(panel && JSON.stringify(panel));
-    if (native.showWatchFace) showWatchFace(JSON.stringify(watchFaceOf(snapshot, panel)));
+    const panelJson = panel && JSON.stringify(panel);
+    if (panelJson !== shownPanel) native.showPanel((shownPanel = panelJson));
+    if (!native.showWatchFace) return;
+
+    const { cue } = snapshot;
+    const newCue = cue && cue.count !== cueCount ? cue.name : null;
+    cueCount = cue?.count ?? cueCount;
+    const face = watchFaceOf(snapshot, panel, newCue);
+    const lasting = JSON.stringify([panelJson, face.riders]);
+    if (newCue || lasting !== shownFace) native.showWatchFace(JSON.stringify(face));
+    shownFace = lasting;
   }
 
   async function run({ id, action, rideKey, wasMuted }: SurfaceCommand): Promise<void> {

@@ -1,11 +1,15 @@
-/** Siri and Google Assistant need the app's name in every phrase, so the app also answers to this short one. */
+/** Siri needs the app's name in every phrase, so the app also answers to this short one. */
 export const ASSISTANT_ALIAS = 'Group Ride';
 
-/** What a rider can say, the shortest way first. Settings, the App Shortcuts and the Android shortcuts read this. */
+/**
+ * What a rider can say to Siri, the shortest way first. Android's assistant has no alias and no free phrases: it opens
+ * one of `androidNames`, as in "Open mute on Group Cycling Voice".
+ */
 export const ASSISTANT_PHRASES = [
   {
     action: 'mute',
     title: 'Mute',
+    androidNames: ['mute', 'mute me', 'mute microphone'],
     phrases: [
       `Mute ${ASSISTANT_ALIAS}`,
       `Mute me in ${ASSISTANT_ALIAS}`,
@@ -16,6 +20,7 @@ export const ASSISTANT_PHRASES = [
   {
     action: 'unmute',
     title: 'Unmute',
+    androidNames: ['unmute', 'unmute me', 'unmute microphone'],
     phrases: [
       `Unmute ${ASSISTANT_ALIAS}`,
       `Unmute me in ${ASSISTANT_ALIAS}`,
@@ -26,6 +31,7 @@ export const ASSISTANT_PHRASES = [
   {
     action: 'leave',
     title: 'Leave ride',
+    androidNames: ['leave', 'leave ride', 'leave the ride'],
     phrases: [
       `Leave ${ASSISTANT_ALIAS}`,
       `Leave my ${ASSISTANT_ALIAS}`,

@@ -1,0 +1,80 @@
+import { ANSWER_WITHIN_MS } from '../actions';
+import { ANSWERS } from '../answers';
+
+const timeOut = `advance ${ANSWER_WITHIN_MS}`;
+const riding = ['listen', 'ride A live'];
+
+/**
+ * What every bridge must do: the Swift, the Kotlin and the stand-in. A line that starts with ">" is something that the
+ * bridge must do at that point, and it may do nothing else. `advance` passes time, and `suspend` does so with no timers.
+ */
+export const BRIDGE_SCENARIOS: Record<string, string[]> = {
+  'passes on the answer, having closed the gate first': [
+    ...riding,
+    ...['send mute', '> gate', '> event 1 mute A live'],
+    ...['waiting 1', '> true', 'complete 1 yes', '> reply mute yes', '> true', timeOut],
+  ],
+  'closes the gate first for leave': [...riding, 'send leave', '> gate', '> event 1 leave A live'],
+  'tells JavaScript that the rider was muted': [
+    ...['listen', 'ride A muted', 'send unmute', '> event 1 unmute A muted'],
+    ...['complete 1 yes', '> reply unmute yes', '> true', timeOut],
+  ],
+  'answers a cold launch at once, and queues nothing': [
+    ...['send unmute', `> reply unmute ${ANSWERS.notInRide}`, 'send mute', `> reply mute ${ANSWERS.notInRide}`],
+    ...riding,
+    timeOut,
+  ],
+  'times out, and drops a late answer': [
+    ...riding,
+    ...['send mute', '> gate', '> event 1 mute A live', `advance ${ANSWER_WITHIN_MS - 1}`, 'waiting 1', '> true'],
+    ...['advance 1', '> gate', `> reply mute ${ANSWERS.muteUnanswered}`],
+    ...['waiting 1', '> false', 'complete 1 late', '> false'],
+  ],
+  'closes the gate on an unmute that times out': [
+    ...riding,
+    ...['send unmute', '> event 1 unmute A live', 'waiting 1', '> true'],
+    ...[timeOut, '> gate', `> reply unmute ${ANSWERS.unmuteUnanswered}`, 'complete 1 late', '> false'],
+  ],
+  'leaves the gate alone for music': [
+    ...riding,
+    ...['send skip', '> event 1 skip A live', timeOut, `> reply skip ${ANSWERS.musicUnanswered}`],
+  ],
+  'drops a command whose time passed while the app was suspended': [
+    ...riding,
+    ...['send leave', '> gate', '> event 1 leave A live', 'suspend 60000'],
+    ...['waiting 1', '> gate', `> reply leave ${ANSWERS.leaveUnanswered}`, '> false', 'advance 0'],
+  ],
+  'takes only the first of two answers': [
+    ...riding,
+    ...['send pause', '> event 1 pause A live', 'complete 1 first', '> reply pause first', '> true'],
+    ...['complete 1 second', '> false', 'complete 7 unknown', '> false'],
+  ],
+  'gives concurrent commands their own answers': [
+    ...riding,
+    ...['send play', '> event 1 play A live', 'send unmute', '> event 2 unmute A live'],
+    ...['send skip', '> event 3 skip A live', 'complete 2 two', '> reply unmute two', '> true'],
+    ...['complete 1 one', '> reply play one', '> true', timeOut, `> reply skip ${ANSWERS.musicUnanswered}`],
+  ],
+  'gives up on a queued unmute when it closes the gate ahead of it': [
+    ...riding,
+    ...['send mute', '> gate', '> event 1 mute A live', 'advance 1', 'send unmute', '> event 2 unmute A live'],
+    ...[`advance ${ANSWER_WITHIN_MS - 1}`, '> gate', `> reply mute ${ANSWERS.muteUnanswered}`],
+    ...['> gate', `> reply unmute ${ANSWERS.unmuteUnanswered}`, 'waiting 2', '> false'],
+  ],
+  'mutes and answers at once with no listener': [
+    ...['ride A live', 'send unmute', '> gate', `> reply unmute ${ANSWERS.unmuteUnanswered}`],
+    ...['listen', 'waiting 1', '> false'],
+  ],
+  "refuses an earlier ride's button": [
+    ...['listen', 'ride B live', 'send leave A', `> reply leave ${ANSWERS.earlierRide}`],
+    ...['send unmute B', '> event 1 unmute B live'],
+  ],
+  'never mutes a new ride for a command that timed out in the last': [
+    ...riding,
+    ...['send unmute', '> event 1 unmute A live', 'ride B live', timeOut, `> reply unmute ${ANSWERS.earlierRide}`],
+  ],
+  'answers leave after the ride has gone': [
+    ...riding,
+    ...['send leave', '> gate', '> event 1 leave A live', 'noRide', 'complete 1 left', '> reply leave left', '> true'],
+  ],
+};
