@@ -1,0 +1,2 @@
+// Stands for the style sheet, which only Metro compiles.
+export {};
