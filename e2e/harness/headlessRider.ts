@@ -4,6 +4,7 @@ import { loadWasmDsp } from '@gcv/adapters/wasmDsp';
 import { createRideSession } from '@gcv/engine';
 import type { AudioDevice, AudioStream, Cancel, Clock, SessionPorts } from '@gcv/engine';
 import { AUDIO } from '@gcv/protocol';
+import { join } from '../../bench/audio/samples';
 
 export interface HeadlessOptions {
   /** Played in a loop, 48 kHz mono. With none, the microphone delivers silence. */
@@ -70,9 +71,7 @@ export async function startHeadless(serverUrl: string, token: string, clock: Clo
       const blocks: Float32Array[] = (recording = []);
       return () => {
         recording = undefined;
-        const samples = new Float32Array(blocks.length * AUDIO.blockSamples);
-        blocks.forEach((block, index) => samples.set(block, index * AUDIO.blockSamples));
-        return samples;
+        return join(...blocks);
       };
     },
   };

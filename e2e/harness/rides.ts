@@ -3,6 +3,8 @@ import type { RideLabel } from '@gcv/protocol';
 import type { Locator, Page } from 'playwright-core';
 import type { HeadlessRider } from './stage';
 
+type Rider = Pick<HeadlessRider, 'session' | 'account'>;
+
 const startingWith = (words: string) => new RegExp(`^${words.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}`);
 
 /** The button whose name starts with these words. */
@@ -50,7 +52,7 @@ export function snapshotWhere(session: RideSession, passes: (snapshot: Snapshot)
 }
 
 /** A headless rider starts a ride, and approves everyone who asks. */
-export async function hostRide({ session, account }: HeadlessRider, rideName: string): Promise<RideLabel> {
+export async function hostRide({ session, account }: Rider, rideName: string): Promise<RideLabel> {
   await session.dispatch({ type: 'prepare' });
   const { id, name } = await account.call('createRide', { name: rideName });
   const approved = new Set<string>();
@@ -67,7 +69,7 @@ export async function hostRide({ session, account }: HeadlessRider, rideName: st
 }
 
 /** A headless rider asks to join the ride of that name. Settles once the host has approved. */
-export async function joinRide({ session, account }: HeadlessRider, rideName: string): Promise<void> {
+export async function joinRide({ session, account }: Rider, rideName: string): Promise<void> {
   await session.dispatch({ type: 'prepare' });
   const { rides } = await account.call('searchRides', { q: rideName });
   const { ride } = await account.call('askToJoin', { rideId: rides[0]!.id });

@@ -5,6 +5,12 @@ export const SCRIPT_FOLDER = '/audio';
 
 export const PROCESSORS = { microphone: 'microphone', speaker: 'speaker' } as const;
 
+/** Given to the worklet, which imports nothing of the protocol so that it loads at once. */
+export interface SpeakerTiming {
+  burstMs: number;
+  blockMs: number;
+}
+
 /** The two ends of an open device. Sound flows between them and the worker without touching the page's thread. */
 export interface AudioLines {
   /** A port carries the worklet's samples, at `sampleRateHz`. */

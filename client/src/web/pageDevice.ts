@@ -1,8 +1,9 @@
 import type { AudioEvent } from '@gcv/engine';
+import { AUDIO } from '@gcv/protocol';
 import { transfer } from 'comlink';
 import { audioRoute } from './audioRoute';
 import { PROCESSORS, SCRIPT_FOLDER } from './bridge';
-import type { AudioLines, PageDevice } from './bridge';
+import type { AudioLines, PageDevice, SpeakerTiming } from './bridge';
 import { MICROPHONE_CONSTRAINTS } from './microphoneConstraints';
 
 // Only Chromium has it for sound, where it is about 20 ms quicker than a worklet.
@@ -36,7 +37,8 @@ function microphoneLine(context: AudioContext, track: MediaStreamTrack): AudioLi
 
 function speakerNode(context: AudioContext): AudioWorkletNode {
   const quanta = Math.max(1, Math.ceil((context.baseLatency * context.sampleRate) / QUANTUM_SAMPLES - 0.01));
-  const processorOptions = { burstMs: (quanta * QUANTUM_SAMPLES * 1000) / context.sampleRate };
+  const burstMs = (quanta * QUANTUM_SAMPLES * 1000) / context.sampleRate;
+  const processorOptions: SpeakerTiming = { burstMs, blockMs: AUDIO.blockMs };
   const node = new AudioWorkletNode(context, PROCESSORS.speaker, { numberOfInputs: 0, processorOptions });
   node.connect(context.destination);
   return node;

@@ -1,4 +1,4 @@
-import { AUDIO } from '@gcv/protocol';
+import type { SpeakerTiming } from './bridge';
 
 /** Added to the lead after each gap, so that a slow machine soon stops having them. */
 const LEAD_STEP_MS = 5;
@@ -10,7 +10,11 @@ const SHED_PER_MS = 1 / 4000;
  * The few blocks between the worker and the speaker. The device takes `burstMs` of sound at a time and messages
  * only arrive between its bursts, so one burst ahead is the least that can play without gaps.
  */
-export function createSpeakerQueue(rateHz: number, burstMs: number, askForBlock: (playsInMs: number) => void) {
+export function createSpeakerQueue(
+  rateHz: number,
+  { burstMs, blockMs }: SpeakerTiming,
+  askForBlock: (playsInMs: number) => void,
+) {
   const blocks: Float32Array[] = [];
   let playedOfFirst = 0;
   let queuedSamples = 0;
@@ -19,7 +23,7 @@ export function createSpeakerQueue(rateHz: number, burstMs: number, askForBlock:
   let starvedMs = 0;
   let flowing = false;
   const toMs = (samples: number) => (samples * 1000) / rateHz;
-  const leadMs = () => toMs(queuedSamples) + awaitedBlocks * AUDIO.blockMs;
+  const leadMs = () => toMs(queuedSamples) + awaitedBlocks * blockMs;
 
   return {
     add(block: Float32Array): void {

@@ -1,4 +1,5 @@
 import { PROCESSORS } from './bridge';
+import type { SpeakerTiming } from './bridge';
 import { createSpeakerQueue } from './speakerQueue';
 
 // TypeScript has no library for the audio thread's globals.
@@ -21,9 +22,9 @@ class MicrophoneProcessor extends AudioWorkletProcessor {
 class SpeakerProcessor extends AudioWorkletProcessor {
   private readonly queue;
 
-  constructor({ processorOptions }: { processorOptions: { burstMs: number } }) {
+  constructor({ processorOptions }: { processorOptions: SpeakerTiming }) {
     super();
-    this.queue = createSpeakerQueue(sampleRate, processorOptions.burstMs, (inMs) => this.port.postMessage(inMs));
+    this.queue = createSpeakerQueue(sampleRate, processorOptions, (inMs) => this.port.postMessage(inMs));
     this.port.onmessage = ({ data }: MessageEvent<Float32Array>) => this.queue.add(data);
   }
 
