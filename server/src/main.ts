@@ -27,7 +27,7 @@ async function serve(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
-      void starting.then((server) => server.close()).then(() => process.exit(0));
+      void starting.then((server) => server.close()).then(() => process.exit());
     });
   }
 

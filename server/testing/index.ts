@@ -1,4 +1,5 @@
 export * from './apiCaller';
+export * from './calendarClock';
 export * from './command';
 export * from './storage';
 export * from './testServer';

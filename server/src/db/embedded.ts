@@ -72,6 +72,6 @@ export function openEmbeddedDatabase(folder: string): Promise<Database> {
       await unlock();
       throw error;
     });
-    return { ...db, close: () => db.close().then(unlock) };
+    return { ...db, close: () => db.close().then(() => unlock()) };
   });
 }
