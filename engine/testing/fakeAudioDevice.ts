@@ -1,0 +1,121 @@
+import { AUDIO } from '@gcv/protocol';
+import type { AudioDevice, AudioEvent, AudioOutput, AudioStart, AudioStream, Cancel, Clock } from '../src';
+
+/** Fills one block of what reaches the microphone. */
+export type Sound = (block: Float32Array) => void;
+
+export const silence: Sound = (block) => block.fill(0);
+
+/** 300 Hz, which `fakeDsp` takes for speech. It repeats exactly in every block. */
+export function hum(amplitude = 0.1): Sound {
+  const wave = Float32Array.from(
+    { length: AUDIO.blockSamples },
+    (_, i) => amplitude * Math.sin((2 * Math.PI * 300 * i) / AUDIO.sampleRateHz),
+  );
+  return (block) => block.set(wave);
+}
+
+/** Plays the samples once, then silence. */
+export function recording(samples: Float32Array): Sound {
+  let offset = 0;
+  return (block) => block.fill(0).set(samples.subarray(offset, (offset += block.length)));
+}
+
+/** A sound card on the injected clock, with the faults that phones have. */
+export class FakeAudioDevice implements AudioDevice {
+  microphone: Sound = silence;
+  /** Hears each block as the speaker pulls it. The block is reused. */
+  onOutput: (block: Float32Array, playsAtMs: number) => void = () => {};
+  /** What the next starts will answer, before it falls back on `startResult`. */
+  readonly nextStarts: AudioStart[] = [];
+  startResult: AudioStart = 'started';
+  /** Starts succeed, and still nothing is captured. */
+  microphoneIsDead = false;
+  /** False leaves muting wholly to the engine, to prove that it needs no help. */
+  hasGate = true;
+  /** The app holds the device, though a call or a fault may have stopped it. */
+  isOpen = false;
+  gateClosed = true;
+  starts = 0;
+  private output: AudioOutput = 'speaker';
+  private takenBy = new Set<'call' | 'interruption'>();
+  private unheardMutes = 0;
+  private cancelTick: Cancel = () => {};
+  private readonly listeners = new Set<(event: AudioEvent) => void>();
+  private readonly block = new Float32Array(AUDIO.blockSamples);
+
+  constructor(private readonly clock: Clock) {}
+
+  async start(stream: AudioStream): Promise<AudioStart> {
+    this.stall();
+    this.starts++;
+    this.isOpen = true;
+    const result = this.nextStarts.shift() ?? (this.takenBy.size > 0 ? 'unavailable' : this.startResult);
+    if (result === 'started') {
+      this.emit({ type: 'route', output: this.output });
+      this.tick(stream);
+    }
+    return result;
+  }
+
+  stop(): void {
+    this.stall();
+    this.isOpen = false;
+  }
+
+  setMuted(muted: boolean): void {
+    if (muted || this.unheardMutes === 0) this.gateClosed = muted;
+  }
+
+  onEvent(listener: (event: AudioEvent) => void): Cancel {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Stops without a word, until it is started again. */
+  stall(): void {
+    this.cancelTick();
+  }
+
+  setOutput(output: AudioOutput): void {
+    this.output = output;
+    this.emit({ type: 'route', output });
+  }
+
+  /** A call or an interruption takes the device, or gives it back. `reported` false keeps that from the app. */
+  setTaken(type: 'call' | 'interruption', active: boolean, reported = true): void {
+    if (active) this.takenBy.add(type);
+    else this.takenBy.delete(type);
+    if (active) this.stall();
+    if (reported) this.emit({ type, active });
+  }
+
+  /** Native code closes the gate now, and JavaScript hears of it after `delayMs`. */
+  muteFromSystem(delayMs = 0): void {
+    this.gateClosed = true;
+    this.unheardMutes++;
+    this.clock.after(delayMs, () => {
+      this.unheardMutes--;
+      this.emit({ type: 'muted' });
+    });
+  }
+
+  emit(event: AudioEvent): void {
+    for (const listener of this.listeners) listener(event);
+  }
+
+  /** Each block holds what the microphone heard as the block began, and is handed over 10 ms later. */
+  private tick(stream: AudioStream): void {
+    const { clock, block } = this;
+    const [sound, gated, capturedAtMs] = [this.microphone, this.gateClosed, clock.nowMs()];
+    this.cancelTick = clock.after(AUDIO.blockMs, () => {
+      this.tick(stream);
+      sound(block);
+      if (this.hasGate && (gated || this.gateClosed)) block.fill(0);
+      if (!this.microphoneIsDead) stream.onCapture(block, capturedAtMs);
+      const playsAtMs = clock.nowMs() + AUDIO.blockMs;
+      stream.render(block, playsAtMs);
+      this.onOutput(block, playsAtMs);
+    });
+  }
+}

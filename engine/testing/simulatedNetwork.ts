@@ -1,0 +1,163 @@
+import { decodePacket } from '@gcv/protocol';
+import type { Hello, Packet, Refusal } from '@gcv/protocol';
+import type { Cancel, Clock, Connection, ConnectionListener, NetworkMonitor, Peer, PeerInbox, Transport } from '../src';
+import type { NetworkProfile } from './networkProfiles';
+import { Pipe } from './pipe';
+import type { Random } from './random';
+
+/** TCP, TLS and the WebSocket upgrade, before the hello can be sent. */
+const HANDSHAKE_TRIPS = 3;
+/** A lost segment is noticed when the next one is acknowledged, and then has to travel again. */
+const LOSS_NOTICED_MS = 30;
+
+export type Direction = 'up' | 'down';
+
+/** What a phone put on the wire. */
+export type Sent = { atMs: number } & (
+  | { type: 'hello'; hello: Hello }
+  | { type: 'event'; name: string; payload: unknown }
+  | { type: 'packet'; packet: Packet }
+);
+
+export interface Listening {
+  /** Null when nothing is listening. */
+  accept(hello: Hello, peer: Peer): PeerInbox | Refusal | null;
+}
+
+const overTheWire = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value)) as Value;
+
+/** One phone's seeded path to the server, behaving as TCP over a mobile network does. */
+export class SimulatedNetwork implements Transport, NetworkMonitor {
+  readonly dialsAtMs: number[] = [];
+  /** Hears everything that the phone sends, as it is sent. */
+  onSent: (sent: Sent) => void = () => {};
+  private mode: 'up' | 'airplane' | 'deadZone' = 'up';
+  private address = 0;
+  private readonly stalledUntilMs = { up: 0, down: 0 };
+  private readonly changeListeners = new Set<() => void>();
+  private latest: (Record<Direction, Pipe> & { fail(): void }) | null = null;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly server: Listening,
+    private readonly random: Random,
+    public profile: NetworkProfile,
+  ) {
+    const { handoverEveryMs, tunnel } = profile;
+    if (handoverEveryMs) this.every(handoverEveryMs, () => this.handOver());
+    if (tunnel) {
+      this.every(tunnel.everyMs, () => {
+        this.enterDeadZone();
+        clock.after(tunnel.lastsMs, () => this.restore());
+      });
+    }
+  }
+
+  /** Nothing gets through, and neither end is told. */
+  enterDeadZone(): void {
+    if (this.mode === 'up') this.mode = 'deadZone';
+  }
+
+  /** The phone's sockets fail at once. The server's ends hang. */
+  enterAirplaneMode(): void {
+    this.mode = 'airplane';
+    this.address++;
+    const { latest } = this;
+    this.clock.after(0, () => latest?.fail());
+  }
+
+  restore(): void {
+    const regained = this.mode === 'airplane';
+    this.mode = 'up';
+    if (regained) this.handOver();
+  }
+
+  /** A new address: old sockets hang at both ends, and the phone is told of the change. */
+  handOver(): void {
+    this.address++;
+    for (const listener of [...this.changeListeners]) listener();
+  }
+
+  stall(durationMs: number, directions: Direction[] = ['up', 'down']): void {
+    for (const direction of directions) this.stalledUntilMs[direction] = this.clock.nowMs() + durationMs;
+  }
+
+  backlog(direction: Direction): number {
+    return this.latest?.[direction].backlog ?? 0;
+  }
+
+  onChange(listener: () => void): Cancel {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  dial(_serverUrl: string, hello: Hello, listener: ConnectionListener): Connection {
+    const { clock } = this;
+    const [up, down] = [this.newPipe('up'), this.newPipe('down')];
+    let open = true;
+    let inbox: PeerInbox | null = null;
+    const toPhone = (deliver: () => void) => down.send(() => open && deliver());
+    const fail = (refusal?: Refusal) => {
+      if (!open) return;
+      open = false;
+      listener.onClose(refusal);
+    };
+    const peer: Peer = {
+      emit(event) {
+        const copy = overTheWire(event);
+        toPhone(() => listener.onEvent(copy));
+      },
+      sendPacket: (bytes) => toPhone(() => listener.onPacket(bytes.slice())),
+      close: () => toPhone(fail),
+    };
+    const shakeHands = (tripsLeft: number): void => {
+      if (tripsLeft > 0) return up.send(() => toPhone(() => shakeHands(tripsLeft - 1)));
+      this.onSent({ atMs: clock.nowMs(), type: 'hello', hello });
+      up.send(() => {
+        const answer = this.server.accept(hello, peer);
+        if (answer && 'onPacket' in answer) inbox = answer;
+        else toPhone(() => fail(answer ?? undefined));
+      });
+    };
+
+    this.dialsAtMs.push(clock.nowMs());
+    this.latest = { up, down, fail };
+    if (this.mode === 'airplane') clock.after(0, fail);
+    else shakeHands(HANDSHAKE_TRIPS);
+    return {
+      emit: (name, payload, onReply) => {
+        this.onSent({ atMs: clock.nowMs(), type: 'event', name, payload });
+        const copy = overTheWire(payload);
+        up.send(() => inbox?.onEvent(name, copy, onReply && ((reply) => toPhone(() => onReply(overTheWire(reply))))));
+      },
+      sendPacket: (bytes) => {
+        this.onSent({ atMs: clock.nowMs(), type: 'packet', packet: decodePacket(bytes)! });
+        up.send(() => inbox?.onPacket(bytes.slice()));
+      },
+      close() {
+        open = false;
+        up.send(() => inbox?.onClose());
+      },
+    };
+  }
+
+  private newPipe(direction: Direction): Pipe {
+    const { address } = this;
+    return new Pipe(this.clock, {
+      travelMs: () => {
+        const [leastMs, mostMs] = this.profile.delayMs;
+        const delayMs = leastMs + this.random() * (mostMs - leastMs);
+        return this.random() < (this.profile.lossRate ?? 0) ? 3 * delayMs + LOSS_NOTICED_MS : delayMs;
+      },
+      stalledUntilMs: () => this.stalledUntilMs[direction],
+      isDown: () => this.mode !== 'up' || this.address !== address,
+    });
+  }
+
+  private every(periodMs: number, run: () => void): void {
+    this.clock.after(periodMs, () => {
+      run();
+      this.every(periodMs, run);
+    });
+  }
+}
