@@ -3,6 +3,7 @@ import { queryClient } from '../api';
 import { recheckAccount } from '../api/refreshAccount';
 import { reportRideChanges } from '../features/ride/reportRideChanges';
 import { headphonesQuestion } from '../services/headphones';
+import { readToken } from '../services/token';
 import { loadAccount, useAccountStore } from '../store/accountStore';
 import { useRide } from '../store/rideStore';
 import { loadSettings, useSettingsStore } from '../store/settingsStore';
@@ -25,6 +26,12 @@ function onSignedOut() {
   queryClient.removeQueries();
 }
 
+async function onOpened() {
+  if (useAccountStore.getState().status === 'signedIn') recheckAccount();
+  // The system may have started the app before the phone's first unlock, when the token cannot be read.
+  else if (await readToken()) await loadAccount();
+}
+
 /** Loads what the device has stored, and keeps the ride session in step with the settings and the account. */
 export async function startApp() {
   useRide.subscribe(reportRideChanges);
@@ -37,8 +44,6 @@ export async function startApp() {
     if (status === 'signedIn') onSignedIn();
     else if (before.status === 'signedIn') onSignedOut();
   });
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active' && useAccountStore.getState().status === 'signedIn') recheckAccount();
-  });
+  AppState.addEventListener('change', (state) => state === 'active' && void onOpened());
   await loadAccount();
 }

@@ -1,15 +1,15 @@
-import type { Snapshot } from '@gcv/engine';
+import { ENDING_MESSAGES, type Snapshot } from '@gcv/engine';
 import { recheckAccount } from '../../api/refreshAccount';
 import { rideSession } from '../../runtime/session';
 import { setAccount, useAccountStore } from '../../store/accountStore';
 import { showNotice } from '../../store/noticeStore';
 import { isInRide } from '../../store/rideStore';
-import { ENDING_WORDS } from './words';
 
 /** Tells the rider what the ride did by itself, whichever screen they are on. */
 export function reportRideChanges(now: Snapshot, before: Snapshot) {
   if (now.ending && now.ending !== before.ending) {
-    showNotice({ ...ENDING_WORDS[now.ending], onDismiss: () => void rideSession.dispatch({ type: 'dismiss' }) });
+    const { title, body } = ENDING_MESSAGES[now.ending];
+    showNotice({ tone: 'warning', title, hint: body, onDismiss: () => void rideSession.dispatch({ type: 'dismiss' }) });
   }
   if (now.isHost && !before.isHost && before.riders.length > 0) {
     showNotice({ tone: 'primary', title: 'You are now the host', hint: 'Requests to join come to you.' });

@@ -1,30 +1,10 @@
-import type { Ending, Outcome } from '@gcv/engine';
-import { LINK, RIDE, errorMessage } from '@gcv/protocol';
-import { millisecondsToMinutes, millisecondsToSeconds } from 'date-fns';
+import type { Outcome } from '@gcv/engine';
+import { errorMessage } from '@gcv/protocol';
 import type { BannerContent } from '../../components/Banner';
 import { microphoneAdvice } from '../../services/microphoneAdvice';
 import { openSystemSettings } from '../../utils/openSystemSettings';
 
 const warning = (title: string, hint: string): BannerContent => ({ tone: 'warning', title, hint });
-
-export const ENDING_WORDS: Record<Ending, BannerContent> = {
-  denied: warning(
-    'Request declined',
-    `Find another ride, or ask again in ${millisecondsToSeconds(RIDE.deniedWaitMs)} seconds.`,
-  ),
-  expired: warning('Request expired', 'The host did not answer in time. You can ask again.'),
-  removed: warning('The host removed you', 'Start a ride of your own, or find another.'),
-  ended: { tone: 'muted', title: 'The ride has ended', hint: 'Start a new ride, or find another.' },
-  left: { tone: 'muted', title: 'You left the ride', hint: 'Ask to join if you want to go back.' },
-  replaced: warning('Ride moved to another device', 'To bring it back here, tap Active ride on Home.'),
-  not_member: warning('You are no longer in that ride', 'Find it and ask to join again.'),
-  no_entitlement: warning('Your subscription has ended', 'Subscribe, then ask to join again.'),
-  signed_out: warning('You were signed out', 'Sign in again to carry on.'),
-  signal_lost: warning(
-    `No signal for ${millisecondsToMinutes(LINK.returnWindowMs)} minutes`,
-    'The microphone is off. Ask to join again when you have a signal.',
-  ),
-};
 
 /** Null for an outcome that the screen already shows by itself. */
 export function outcomeWords(outcome: Outcome): BannerContent | null {
