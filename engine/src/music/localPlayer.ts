@@ -2,9 +2,9 @@ import { AUDIO, type QueueItem, type Song } from '@gcv/protocol';
 import type { Clock, MusicPlayer, Playability, PlayerStatus } from '../ports';
 import { searchLocalSongs, TEST_TONE } from './localCatalogue';
 
-const TONE_HZ = 440;
+export const TONE_HZ = 440;
 /** Leaves room for voices above it. */
-const TONE_PEAK = 0.2;
+export const TONE_PEAK = 0.2;
 /** Eleven whole cycles. */
 const LOOP_SAMPLES = 1200;
 /** The loop and one block more, so that no block has to wrap. */

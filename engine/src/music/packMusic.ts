@@ -42,7 +42,7 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
       goal: () => goalFor(plays),
       onRiderCommand: async (change) => held || control(change),
       // Music that was private does not carry on from the loudspeaker.
-      onPausedBySystem: () => setPausedHere(output === 'speaker' && !held),
+      onPausedBySystem: () => output === 'speaker' && !held && setPausedHere(true),
       onPlayability: publish,
     });
   }
@@ -62,7 +62,7 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
   function playability(): MusicView['playability'] {
     const [current] = shared.items;
     if (!current || !enabled) return 'playable';
-    if (pausedHere) return 'pausedHere';
+    if (pausedHere && shared.playback.playing) return 'pausedHere';
     return (isLocalSong(current) ? localSync : appleSync)?.playability ?? 'unsupportedDevice';
   }
 
@@ -88,7 +88,6 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
   }
 
   function refresh(): void {
-    pausedHere &&= shared.playback.playing;
     for (const sync of syncs) sync.nudge();
     publish();
   }
@@ -106,7 +105,7 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
   async function control(change: PlaybackChange): Promise<EventReply> {
     if (change.action === 'play' && pausedHere) {
       setPausedHere(false);
-      return { ok: true };
+      if (shared.playback.playing) return { ok: true };
     }
     const reply = await shared.write(change);
     // A rider with no signal who wants quiet still gets it.

@@ -81,12 +81,13 @@ export class PlayerSync {
     const commands = this.commandsIn(reading);
     this.previous = reading;
 
-    if (commands.length > 0 && reading.atMs - this.disturbedAtMs > DISTURBED_MS) {
+    if (reading.atMs - this.disturbedAtMs < DISTURBED_MS) {
+      if (this.told === 'play' && reading.state === 'paused') this.owner.onPausedBySystem();
+    } else if (commands.length > 0) {
       // Correcting the player before the pack has answered would undo what the rider just did.
       await Promise.all(commands.map((change) => this.owner.onRiderCommand(change)));
       return;
     }
-    if (commands[0]?.action === 'pause') this.owner.onPausedBySystem();
     // Whatever interrupted the player keeps the sound until something else changes.
     if (reading.state !== 'interrupted' || wasNudged || this.told !== 'play') await this.correct(reading);
   }
