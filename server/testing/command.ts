@@ -31,8 +31,8 @@ export function runCommand(cwd: string, settings: Record<string, string> = {}, c
   }));
 
   /** What follows these words on the last line that holds them, once there is one. */
-  async function printedAfter(words: string): Promise<string> {
-    const find = () => lines.findLast((line) => line.includes(words));
+  async function printedAfter(words: string, fromLine = 0): Promise<string> {
+    const find = () => lines.findLast((line, index) => index >= fromLine && line.includes(words));
     while (!find()) {
       const ended = await Promise.race([once(output, 'line').then(() => false), exited.then(() => true)]);
       if (ended && !find()) throw new Error(`The server ended before "${words}":\n${errorLines.join('\n')}`);
@@ -43,10 +43,12 @@ export function runCommand(cwd: string, settings: Record<string, string> = {}, c
   const codeFor = (email: string) => printedAfter(`code for ${email}: `);
 
   return {
+    pid: child.pid!,
     exited,
     /** The server's address. */
     ready,
     codeFor,
+    nextPrintedAfter: (words: string) => printedAfter(words, lines.length),
     /** Signs in by a printed code, once for each address, and gives the token. */
     async signIn(email: string): Promise<string> {
       const call = apiCaller(await ready());

@@ -32,7 +32,8 @@ export function endingsOf(searchName: string): { ending: string; is_whole: boole
   });
 }
 
-export const RIDER_COUNT = `(SELECT count(*) FROM memberships WHERE ride_id = rides.id AND state = 'riding')`;
+/** With the state in a WHERE, a planner without statistics reads the index of every seat there is for each ride. */
+export const RIDER_COUNT = `(SELECT count(*) FILTER (WHERE state = 'riding') FROM memberships WHERE ride_id = rides.id)`;
 
 /** A ride with exactly this name comes first, and the newest of equals. */
 export async function searchRides(db: Queryable, text: string): Promise<ListedRide[]> {
