@@ -30,7 +30,7 @@ test('acceptance check 1: the rider who creates "Sunday Loop" hosts it, and it i
 
   await button(page, 'Refresh').click();
   expect(await page.getByRole('listitem').innerText()).toMatch(/^Sunday Loop\s+1 rider\s+6 km\s+Ask to join$/);
-  expect([...host.pageErrors]).toEqual([]);
+  expect(host.pageErrors).toEqual([]);
 });
 
 test('acceptance check 2: asking gives the host a badge and an announcement, and approval opens the ride', async () => {
@@ -41,7 +41,7 @@ test('acceptance check 2: asking gives the host a badge and an announcement, and
   await askToJoin(page, 'coffee');
   await sees(page, 'Waiting for host');
 
-  await button(host.page, 'Requests, 1: Ben').waitFor();
+  await button(host.page, 'Requests 1 Ben').waitFor();
   await expect.poll(host.spoken, { timeout: 20_000 }).toContainEqual(expect.stringMatching(/Ben.*join/));
   await approve(host.page, 'Ben');
   await tile(page, 'Ben', 'new').waitFor();

@@ -1,11 +1,12 @@
 import type { Palette } from './palette';
 
-export type Tone = 'ink' | 'muted' | 'onFill' | 'primary' | 'danger' | 'warning';
+export type Tone = 'ink' | 'muted' | 'inverse' | 'onFill' | 'primary' | 'danger' | 'warning';
 
 /** The colour that text and icons of each tone are drawn in. */
 export const TONE_INKS: Record<Tone, keyof Palette> = {
   ink: 'ink',
   muted: 'muted',
+  inverse: 'page',
   onFill: 'onFill',
   primary: 'primaryInk',
   danger: 'dangerInk',

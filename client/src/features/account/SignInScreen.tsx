@@ -19,7 +19,7 @@ export function SignInScreen() {
           Group Cycling Voice
         </Text>
         <Text tone="muted" className="text-center">
-          Talk to the whole pack, hands on the bars.
+          Talk to the pack, hands-free.
         </Text>
       </View>
       <Card>

@@ -43,7 +43,7 @@ function Results({ nearby: { data, error, isFetching, refetch } }: { nearby: Ret
     );
   }
   return (
-    <Empty icon={MapPin} title="No rides nearby" hint="Start one, or look for a friend’s ride by its name.">
+    <Empty icon={MapPin} title="No rides nearby" hint="Start one, or find one by name.">
       <Button title="Start a ride" onPress={() => goTo('/create-ride')} />
       {search}
     </Empty>

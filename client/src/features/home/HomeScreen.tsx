@@ -31,7 +31,7 @@ export function HomeScreen() {
         href="/create-ride"
       />
       <WayIn title="Rides nearby" hint="See who is riding around you" icon={MapPin} href="/nearby" />
-      <WayIn title="Find by name" hint="Join a friend’s ride, wherever it is" icon={Search} href="/search" />
+      <WayIn title="Find by name" hint="Join friends, however far" icon={Search} href="/search" />
       <HeadphonesQuestion />
     </Screen>
   );

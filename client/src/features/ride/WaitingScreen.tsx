@@ -19,7 +19,7 @@ export function WaitingScreen() {
         <>
           <Button variant="secondary" title="Cancel" onPress={() => runCommand({ type: 'leave' })} />
           <View className="flex-row">
-            <MuteButton />
+            <MuteButton caption={muted ? 'You will join muted' : 'Nothing is sent yet'} />
           </View>
         </>
       }
@@ -28,7 +28,7 @@ export function WaitingScreen() {
       <Empty
         icon={Hourglass}
         title="Waiting for host"
-        hint={`You can put the phone away. ${muted ? 'You will join muted.' : 'Your microphone goes live when you are let in.'}`}
+        hint="You can put the phone away. Unless you mute, you go live as soon as you are let in."
       />
     </Screen>
   );

@@ -53,6 +53,7 @@ export function Routes() {
         <Stack.Screen name="index" />
         <Stack.Screen name="nearby" />
         <Stack.Screen name="search" />
+        <Stack.Screen name="[...unknown]" />
         <Stack.Screen name="(modals)/create-ride" options={rising} />
         <Stack.Screen name="(modals)/settings" options={rising} />
         <Stack.Screen name="(modals)/display-name" />

@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { usePalette } from '../../../theme/usePalette';
 import { runCommand } from '../runCommand';
+import { CONTROL_TEXT_SCALE, ControlCaption } from './ControlCaption';
 
 // The fill tells the time left, so it is kept with reduced motion.
 const FILLING = { duration: RIDE.holdToLeaveMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
@@ -35,10 +36,9 @@ export function LeaveButton() {
   }, [held, filled]);
 
   return (
-    <>
+    <View>
       <Pressable
         role="button"
-        aria-label="Leave"
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={() => setAsking(true)}
         onAccessibilityTap={() => setAsking(true)}
@@ -47,21 +47,17 @@ export function LeaveButton() {
         onPress={(event) => isPointerless(event) && setAsking(true)}
         // Its presence keeps a phone's browser from opening a menu during the hold.
         onLongPress={() => {}}
-        className={`w-20 select-none items-center justify-center overflow-hidden rounded-3xl border-2 bg-surface ${held ? 'border-danger-ink' : 'border-line'}`}
+        className={`h-24 w-20 select-none pb-5 items-center justify-center overflow-hidden rounded-3xl border-2 bg-surface ${held ? 'border-danger-ink' : 'border-line'}`}
       >
         <Animated.View
           style={[{ position: 'absolute', bottom: 0, width: '100%', backgroundColor: usePalette().dangerTint }, fill]}
         />
         <Icon icon={LogOut} tone="danger" />
-        <View className="mt-1 items-center">
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-            Hold to
-          </Text>
-          <Text variant="strong" tone="danger" maxFontSizeMultiplier={1.3}>
-            Leave
-          </Text>
-        </View>
+        <Text variant="strong" tone="danger" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+          Leave
+        </Text>
       </Pressable>
+      <ControlCaption text="Hold" tone="muted" />
       {asking && (
         <Sheet title="Leave this ride?" onClose={close}>
           <Confirm
@@ -72,6 +68,6 @@ export function LeaveButton() {
           />
         </Sheet>
       )}
-    </>
+    </View>
   );
 }

@@ -8,12 +8,13 @@ import { Text } from '../../../components/Text';
 import { useRide } from '../../../store/rideStore';
 import { statusOf } from '../rideStatus';
 import { runCommand } from '../runCommand';
+import { ControlCaption } from './ControlCaption';
 
 const isHeard = ({ phase, signal, microphone, onCall }: Snapshot) =>
   phase === 'riding' && signal === 'connected' && microphone === 'ready' && !onCall;
 
 /** Green when the pack hears the rider, red when muted, and amber when unmuted but not getting through. */
-export function MuteButton() {
+export function MuteButton({ caption }: { caption?: string }) {
   const muted = useRide((ride) => ride.muted);
   const heard = useRide(isHeard);
   const status = useRide(statusOf);
@@ -25,25 +26,20 @@ export function MuteButton() {
     pressedOnMute.current = false;
   }
 
-  const title = muted ? 'Unmute' : 'Mute';
   return (
-    <Pressable
-      role="button"
-      aria-label={title}
-      accessibilityHint={status}
-      onPressIn={() => (pressedOnMute.current = !muted)}
-      onPress={press}
-      className={`min-h-24 flex-1 flex-row items-center justify-center gap-3 rounded-3xl px-3 active:opacity-70 ${muted ? 'bg-danger' : heard ? 'bg-primary' : 'bg-warning'}`}
-    >
-      <Icon icon={muted ? MicOff : Mic} tone="onFill" size={40} />
-      <View className="shrink">
-        <Text variant="title" tone="onFill" maxFontSizeMultiplier={1.3}>
-          {title}
+    <View className="flex-1">
+      <Pressable
+        role="button"
+        onPressIn={() => (pressedOnMute.current = !muted)}
+        onPress={press}
+        className={`h-24 flex-row items-center justify-center gap-2 rounded-3xl pb-5 active:opacity-70 ${muted ? 'bg-danger' : heard ? 'bg-primary' : 'bg-warning'}`}
+      >
+        <Icon icon={muted ? MicOff : Mic} tone="onFill" size={36} />
+        <Text variant="brand" tone="onFill" maxFontSizeMultiplier={1} className="tracking-tight">
+          {muted ? 'Unmute' : 'Mute'}
         </Text>
-        <Text variant="label" tone="onFill" maxFontSizeMultiplier={1.3}>
-          {status}
-        </Text>
-      </View>
-    </Pressable>
+      </Pressable>
+      <ControlCaption text={caption ?? status} tone="onFill" />
+    </View>
   );
 }

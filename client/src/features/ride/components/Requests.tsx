@@ -12,6 +12,7 @@ import { ErrorLine } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useRide } from '../../../store/rideStore';
 import { sendCommand } from '../runCommand';
+import { CONTROL_TEXT_SCALE } from './ControlCaption';
 
 /** The host's badge and sheet. Both go with the last request, which hands the screen back to the mute button. */
 export function Requests() {
@@ -26,20 +27,19 @@ function PendingRequests({ requests }: { requests: readonly PendingRequest[] }) 
     <>
       <Pressable
         role="button"
-        aria-label={`Requests, ${requests.length}: ${names}`}
         onPress={() => setOpen(true)}
-        className="min-h-14 flex-row items-center gap-3 rounded-2xl bg-warning-tint px-3 active:opacity-70"
+        className="min-h-14 flex-row items-center gap-2 rounded-2xl bg-warning-tint pl-4 pr-2 active:opacity-70"
       >
-        <View className="min-w-8 items-center rounded-full bg-danger px-2 py-1">
-          <Text variant="strong" tone="onFill" maxFontSizeMultiplier={1.3}>
+        <Text variant="strong" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+          Requests
+        </Text>
+        <View className="min-w-7 items-center rounded-full bg-danger px-2 py-0.5">
+          <Text variant="strong" tone="onFill" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
             {requests.length}
           </Text>
         </View>
-        <Text numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1">
-          <Text variant="strong" maxFontSizeMultiplier={1.3}>
-            Requests
-          </Text>
-          {` · ${names}`}
+        <Text numberOfLines={1} maxFontSizeMultiplier={CONTROL_TEXT_SCALE} className="flex-1 text-right">
+          {names}
         </Text>
         <Icon icon={ChevronRight} tone="warning" />
       </Pressable>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import type { Tone } from '../../../theme/tones';
 import { riderLabel } from '../riderLabel';
 import type { TileLayout } from '../tileLayout';
 import { SpeakingRing } from './SpeakingRing';
@@ -16,29 +17,21 @@ export function RiderTile({ rider, layout: { width, height, avatar } }: { rider:
   const { displayName, speaking, muted, isNew, isHost, isSelf, onCall, reconnecting } = rider;
   const away = onCall ? 'on a call' : reconnecting && 'reconnecting';
   const roomy = avatar >= 80;
-  const mark = Math.max(22, Math.round(avatar * 0.36));
+  const mark = Math.max(22, Math.round(avatar * 0.38));
   return (
     <View
       accessible
       role="img"
       aria-label={riderLabel(rider)}
       style={{ width, height, gap: avatar * (avatar > 44 ? 0.14 : 0.08) }}
-      className={`items-center justify-center border-2 px-1 ${roomy ? 'rounded-3xl' : 'rounded-2xl'} ${speaking ? 'border-primary-ink bg-primary-tint' : away ? 'border-dashed border-warning-ink bg-page' : 'border-surface bg-surface'}`}
+      className={`items-center justify-center border-2 px-1 ${roomy ? 'rounded-3xl' : 'rounded-2xl'} ${speaking ? 'border-primary-ink bg-primary-tint' : away ? 'border-dashed border-warning-ink bg-page' : 'border-line bg-surface'}`}
     >
       <View className="w-full items-center">
         <View>
           {speaking && <SpeakingRing around={avatar} />}
           <Avatar name={displayName} size={avatar} lit={speaking} />
-          {muted && (
-            <View
-              style={{ width: mark, height: mark, right: avatar * 0.3 - mark, top: avatar * 0.3 - mark * 0.8 }}
-              className="absolute items-center justify-center rounded-full bg-danger"
-            >
-              <Icon icon={MicOff} tone="onFill" size={mark * 0.62} />
-            </View>
-          )}
         </View>
-        {away && <Tag text={away} roomy={roomy} className="-bottom-1 bg-warning" />}
+        {away && <Tag text={away} tone="onFill" roomy={roomy} className="-bottom-1 bg-warning" />}
       </View>
       <View className="max-w-full flex-row items-center gap-1">
         {isHost && <Icon icon={Crown} tone="warning" size={roomy ? 18 : 14} />}
@@ -52,21 +45,29 @@ export function RiderTile({ rider, layout: { width, height, avatar } }: { rider:
         </Text>
       </View>
       {isNew && (
-        <Tag text="new" roomy={roomy} className={`bg-primary ${roomy ? 'left-3 top-3' : 'left-0.5 top-0.5'}`} />
+        <Tag
+          text="new"
+          tone="inverse"
+          roomy={roomy}
+          className={`bg-ink ${roomy ? 'left-3 top-3' : 'left-0.5 top-0.5'}`}
+        />
+      )}
+      {muted && (
+        <View
+          style={{ width: mark, height: mark }}
+          className={`absolute items-center justify-center rounded-full bg-danger ${roomy ? 'right-3 top-3' : 'right-0.5 top-0.5'}`}
+        >
+          <Icon icon={MicOff} tone="onFill" size={mark * 0.62} />
+        </View>
       )}
     </View>
   );
 }
 
-function Tag({ text, roomy, className }: { text: string; roomy: boolean; className: string }) {
+function Tag({ text, tone, roomy, className }: { text: string; tone: Tone; roomy: boolean; className: string }) {
   return (
     <View className={`absolute rounded-full ${roomy ? 'px-3 py-0.5' : 'px-1'} ${className}`}>
-      <Text
-        variant={roomy ? 'label' : 'caption'}
-        tone="onFill"
-        numberOfLines={1}
-        maxFontSizeMultiplier={TILE_TEXT_SCALE}
-      >
+      <Text variant={roomy ? 'label' : 'caption'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={TILE_TEXT_SCALE}>
         {text}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
 
-export default function NotFound() {
+export default function UnknownAddress() {
   return <Redirect href="/" />;
 }

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import type { Tone } from '../../../theme/tones';
+
+export const CONTROL_TEXT_SCALE = 1.3;
+
+/** Lies over the foot of a ride control without being part of it, so that the control's name stays one word. */
+export function ControlCaption({ text, tone }: { text: string | undefined; tone: Tone }) {
+  return (
+    <View className="pointer-events-none absolute inset-x-1 bottom-2.5">
+      <Text
+        role="status"
+        variant="label"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+        className="text-center"
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
