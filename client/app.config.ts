@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const { APP_ID = 'org.example.groupcyclingvoice', APPLE_TEAM_ID, EXPO_PUBLIC_SERVER_URL } = process.env;
 
+// The theme's dark page and primary colours. Expo cannot load the theme's TypeScript from here.
 const SLATE = '#0f172a';
 const GREEN = '#22c55e';
 
@@ -36,7 +37,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/android-icon-foreground.png',
     },
     // Expo's template asks for these, and the app uses none of them.
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.WRITE_EXTERNAL_STORAGE'],
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -69,7 +70,10 @@ const config: ExpoConfig = {
         // iOS 17 is the first that lets a call switch the ducking of other apps' music.
         ios: { deploymentTarget: '17.0', ...(firebaseFiles && { useFrameworks: 'dynamic' }) },
         // Android 12 is the first that routes a call to any kind of headset with one function.
-        android: { minSdkVersion: 31, usesCleartextTraffic: EXPO_PUBLIC_SERVER_URL?.startsWith('http:') ?? false },
+        android: {
+          minSdkVersion: 31,
+          usesCleartextTraffic: EXPO_PUBLIC_SERVER_URL?.trim().startsWith('http:') ?? false,
+        },
       },
     ],
     './plugins/withSurfaces',

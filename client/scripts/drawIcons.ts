@@ -1,16 +1,19 @@
 import { resolve } from 'node:path';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/tools';
+import { PALETTES } from '../src/theme/palette';
 
-const SLATE = '#0f172a';
-const GREEN = '#22c55e';
+const { page: SLATE, primary: GREEN } = PALETTES.dark;
 
-/** A wheel that is also a speech bubble, with a voice for spokes. It spans 100 units around the origin. */
+/** A chainring with a voice inside. It spans 100 units around the origin. */
 function mark(colour: string): string {
-  const bars = [9, 19, 28, 16, 7].map((half, index) => `M${(index - 2) * 12.5} ${-half * 0.85}V${half * 0.85}`);
-  return `<g fill="none" stroke="${colour}" stroke-linecap="round" stroke-linejoin="round">
-    <circle r="45" stroke-width="9"/><path d="${bars.join('')}" stroke-width="7"/>
-    <path d="M-39 25L-46 46L-25 39Q-33 33 -39 25Z" fill="${colour}" stroke-width="6"/></g>`;
+  const bars = [7, 15, 23, 13, 6].map((half, index) => `M${(index - 2) * 11.5} ${-half}V${half}`);
+  const teeth = Array.from(
+    { length: 20 },
+    (_, index) => `<path d="M-4 -42L-1.5 -49.5H1.5L4 -42Z" transform="rotate(${index * 18})"/>`,
+  );
+  return `<g stroke="${colour}" stroke-linecap="round" stroke-linejoin="round" fill="${colour}">${teeth.join('')}
+    <circle r="39" stroke-width="8" fill="none"/><path d="${bars.join('')}" stroke-width="6.5"/></g>`;
 }
 
 const tile = (radius: number) => `<rect x="-80" y="-80" width="160" height="160" rx="${radius}" fill="${SLATE}"/>`;

@@ -14,7 +14,7 @@ export async function cached(name: string, build: (folder: string) => Promise<un
   const marker = join(folder, '.complete');
   if (existsSync(marker)) return folder;
   mkdirSync(CACHE_DIR, { recursive: true });
-  const release = await lock(folder, { realpath: false, stale: 180_000, retries: WAIT_FOR_OTHER_BUILD });
+  const release = await lock(folder, { realpath: false, stale: 60_000, retries: WAIT_FOR_OTHER_BUILD });
   try {
     if (!existsSync(marker)) {
       rmSync(folder, { recursive: true, force: true });

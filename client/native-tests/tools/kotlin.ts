@@ -19,3 +19,6 @@ export const kotlinc = (args: string[], options?: RunOptions) => runKotlinTool('
 /** Runs compiled Kotlin: `kotlin(['-cp', folder, 'my.package.MainKt'])`. */
 export const kotlin = (args: string[], options?: RunOptions) => runKotlinTool('kotlin', args, options);
 export const ktlint = (args: string[], options?: RunOptions) => runKotlinTool('ktlint', args, options);
+
+/** The JDK that runs Kotlin, for its JNI headers. */
+export const javaHome = async () => (await kotlin(['-e', 'System.getProperty("java.home")'])).trim();

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { resolve } from 'node:path';
 
-export const CLIENT_DIR = resolve(__dirname, '../..');
+export const CLIENT_DIR = resolve(import.meta.dirname, '../..');
 export const REPOSITORY_DIR = resolve(CLIENT_DIR, '..');
 
 export interface RunOptions {

@@ -20,7 +20,7 @@ function installSwift(): Promise<string> {
 }
 
 async function runSwiftTool(tool: string, args: string[], options: RunOptions = {}): Promise<string> {
-  if (locate(tool)) return run(tool, args, options);
+  if (locate('swiftc')) return run(tool, args, options);
   const mounts = ['--bind', await installSwift(), '/', '--proc', '/proc', '--dev', '/dev'];
   const shared = [tmpdir(), REPOSITORY_DIR].flatMap((folder) => ['--bind', folder, folder]);
   const start = ['--setenv', 'PATH', '/usr/bin:/bin', '--chdir', options.cwd ?? REPOSITORY_DIR];
@@ -30,3 +30,6 @@ async function runSwiftTool(tool: string, args: string[], options: RunOptions = 
 /** Open-source Swift, installed on first use. It sees the checkout and the temporary folder at their own paths. */
 export const swift = (args: string[], options?: RunOptions) => runSwiftTool('swift', args, options);
 export const swiftc = (args: string[], options?: RunOptions) => runSwiftTool('swiftc', args, options);
+
+/** Runs a program that `swiftc` built, where its libraries are. */
+export const runSwiftProgram = (program: string) => runSwiftTool(program, []);
