@@ -1,6 +1,8 @@
 import { AUDIO } from '@gcv/protocol';
 import type { AudioDevice, AudioEvent, AudioOutput, AudioStart, AudioStream, Cancel, Clock } from '../src';
 
+const SAMPLE_MS = 1000 / AUDIO.sampleRateHz;
+
 /** Fills one block of what reaches the microphone. */
 export type Sound = (block: Float32Array) => void;
 
@@ -104,13 +106,18 @@ export class FakeAudioDevice implements AudioDevice {
     for (const listener of this.listeners) listener(event);
   }
 
-  /** Each block holds what the microphone heard as the block began, and is handed over 10 ms later. */
+  /** A block is handed over 10 ms after it began. One during which the sound changed holds some of each. */
   private tick(stream: AudioStream): void {
     const { clock, block } = this;
-    const [sound, gated, capturedAtMs] = [this.microphone, this.gateClosed, clock.nowMs()];
+    const [sound, gated, capturedAtMs] = [this.microphone, this.gateClosed, clock.nowMs() - SAMPLE_MS];
     this.cancelTick = clock.after(AUDIO.blockMs, () => {
       this.tick(stream);
       sound(block);
+      if (this.microphone !== sound) {
+        const earlier = block.slice(0, block.length / 2);
+        this.microphone(block);
+        block.set(earlier);
+      }
       if (this.hasGate && (gated || this.gateClosed)) block.fill(0);
       if (!this.microphoneIsDead) stream.onCapture(block, capturedAtMs);
       const playsAtMs = clock.nowMs() + AUDIO.blockMs;

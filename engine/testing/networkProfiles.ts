@@ -1,5 +1,5 @@
 export interface NetworkProfile {
-  /** Each message's one-way delay is drawn evenly from this range. Order is kept, as TCP keeps it. */
+  /** The one-way delay is drawn evenly from this range, five times a second. Order is kept, as TCP keeps it. */
   delayMs: readonly [least: number, most: number];
   /** The share of messages that are lost once, and hold up those behind them until sent again. */
   lossRate?: number;

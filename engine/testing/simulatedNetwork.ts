@@ -10,6 +10,9 @@ const HANDSHAKE_TRIPS = 3;
 /** A lost segment is noticed when the next one is acknowledged, and then has to travel again. */
 const LOSS_NOTICED_MS = 30;
 
+/** Drawn for every message, delays would queue behind the slowest and stop varying at all. */
+const DELAY_HOLDS_MS = 200;
+
 export type Direction = 'up' | 'down';
 
 /** What a phone put on the wire. */
@@ -143,10 +146,13 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
 
   private newPipe(direction: Direction): Pipe {
     const { address } = this;
+    let draw = { share: 0, untilMs: 0 };
     return new Pipe(this.clock, {
       travelMs: () => {
+        const nowMs = this.clock.nowMs();
+        if (nowMs >= draw.untilMs) draw = { share: this.random(), untilMs: nowMs + DELAY_HOLDS_MS };
         const [leastMs, mostMs] = this.profile.delayMs;
-        const delayMs = leastMs + this.random() * (mostMs - leastMs);
+        const delayMs = leastMs + draw.share * (mostMs - leastMs);
         return this.random() < (this.profile.lossRate ?? 0) ? 3 * delayMs + LOSS_NOTICED_MS : delayMs;
       },
       stalledUntilMs: () => this.stalledUntilMs[direction],

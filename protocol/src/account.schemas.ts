@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { entitlementSchema } from './billing.schemas';
 import { ACCOUNT } from './numbers';
 import { rideLabelSchema } from './ride.schemas';
-import { tidyText, visibleText } from './text';
+import { plainDigits, tidyText, visibleText } from './text';
 
 // NFKC turns the full-width characters of East Asian keyboards into plain ones.
 export const emailSchema = z
@@ -17,7 +17,7 @@ export const emailSchema = z
 
 export const signInCodeSchema = z
   .string('Code is needed')
-  .overwrite((text) => tidyText(text).normalize('NFKC').replace(/[ -]/g, ''))
+  .overwrite((text) => plainDigits(tidyText(text)).replace(/[ -]/g, ''))
   .regex(new RegExp(`^\\d{${ACCOUNT.codeDigits}}$`), `Code has ${ACCOUNT.codeDigits} digits`);
 
 export const displayNameSchema = visibleText('Display name', ACCOUNT.displayNameLength);

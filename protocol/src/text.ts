@@ -13,6 +13,17 @@ export function tidyText(text: string): string {
   return DRAWS_NOTHING.test(tidy) ? '' : tidy;
 }
 
+const DIGIT = /\p{Nd}/u;
+
+/** Turns the digits of any script into 0 to 9. Unicode keeps each script's ten together, in order. */
+export function plainDigits(text: string): string {
+  return text.replace(/\p{Nd}/gu, (digit) => {
+    let earlier = 0;
+    while (DIGIT.test(String.fromCodePoint(digit.codePointAt(0)! - earlier - 1))) earlier++;
+    return String(earlier % 10);
+  });
+}
+
 /** A schema for typed text whose length counts what a person sees as characters. */
 export function visibleText(label: string, length: { min: number; max: number }) {
   const tooLong = `${label} can have at most ${length.max} characters`;

@@ -1,0 +1,100 @@
+import { decodePacket, encodePacket } from '@gcv/protocol';
+import { describe, expect, it } from 'vitest';
+import { SimulatedRide, watchSoundHeard } from '../../testing';
+
+/** A ride of two phones, and a third rider who speaks the protocol directly. */
+async function rideWithRawRider(muted = false) {
+  const ride = new SimulatedRide();
+  const [sam, ana, lee] = await ride.start('Sam', 'Ana', 'Lee');
+  const connect = async (userId) => {
+    const peer = { events: [], packets: [], closed: false };
+    const inbox = ride.server.accept(
+      { token: userId, rideId: ride.label.id, deviceId: ride.newUuid(), intent: 'enter', muted },
+      {
+        emit: (event) => peer.events.push(event),
+        sendPacket: (bytes) => peer.packets.push(decodePacket(bytes)),
+        close: () => (peer.closed = true),
+      },
+    );
+    await ride.advance(0);
+    const voice = (overrides = {}) =>
+      inbox.onPacket(
+        encodePacket({
+          kind: 'voice',
+          slot: 0,
+          sequence: 0,
+          capturedAtMs: ride.clock.nowMs(),
+          startsUtterance: true,
+          speaking: false,
+          payload: Uint8Array.of(1),
+          ...overrides,
+        }),
+      );
+    return Object.assign(peer, { inbox, voice, heard: () => peer.packets.filter(({ kind }) => kind === 'voice') });
+  };
+  return { ride, sam, ana, talker: await connect(lee.userId), connect };
+}
+
+describe('the hub', () => {
+  it('names the sender itself', async () => {
+    const { ana, talker, connect } = await rideWithRawRider();
+    const listener = await connect(ana.userId);
+    talker.voice({ slot: 0 });
+    expect([listener.heard().map(({ slot }) => slot), talker.heard()]).toEqual([[2], []]);
+  });
+
+  it('drops the frames of a muted rider, from the handshake on', async () => {
+    const { ana, talker, connect } = await rideWithRawRider(true);
+    const listener = await connect(ana.userId);
+    talker.voice({ sequence: 1 });
+    talker.inbox.onEvent('presence:set', { muted: false });
+    talker.voice({ sequence: 2 });
+    talker.inbox.onEvent('presence:set', { muted: true });
+    talker.voice({ sequence: 3 });
+    expect(listener.heard().map(({ sequence }) => sequence)).toEqual([2]);
+  });
+
+  it('drops a frame over a second old', async () => {
+    const { ride, ana, talker, connect } = await rideWithRawRider();
+    const listener = await connect(ana.userId);
+    for (const ageMs of [1001, 1000]) talker.voice({ sequence: ageMs, capturedAtMs: ride.clock.nowMs() - ageMs });
+    expect(listener.heard().map(({ sequence }) => sequence)).toEqual([1000]);
+  });
+
+  it('lets someone who is waiting neither hear nor be heard', async () => {
+    const { ride, ana, talker, connect } = await rideWithRawRider();
+    const kim = ride.addPhone('Kim');
+    await ride.ask(kim);
+    const [waiting, listener] = [await connect(kim.userId), await connect(ana.userId)];
+    waiting.voice();
+    expect(listener.heard()).toEqual([]);
+    talker.voice();
+    talker.inbox.onEvent('presence:set', { muted: true });
+    expect([waiting.packets, waiting.events.map(({ name }) => name)]).toEqual([[], ['request:wait']]);
+  });
+
+  it.each([
+    ['toString', {}],
+    [7, {}],
+    ['presence:set', { muted: 'yes' }],
+    ['presence:speak', { speaking: true, atMs: -1 }],
+    ['ride:remove', null],
+  ])('answers the event %s with %j as invalid', async (name, payload) => {
+    const { talker } = await rideWithRawRider();
+    const reply = await new Promise((resolve) => talker.inbox.onEvent(name, payload, resolve));
+    expect([reply, talker.closed]).toEqual([{ ok: false, code: 'invalid_input' }, false]);
+  });
+
+  it.each([
+    ['a malformed packet', (talker) => talker.inbox.onPacket(Uint8Array.of(1, 2, 3))],
+    ['a flood of voice', (talker) => Array.from({ length: 500 }, () => talker.voice())],
+    ['a flood of events', (talker) => Array.from({ length: 200 }, () => talker.inbox.onEvent('ride:end', {}))],
+  ])('closes a socket for %s, and no other', async (_, send) => {
+    const { ride, sam, talker } = await rideWithRawRider();
+    await ride.advance(1500);
+    const heard = watchSoundHeard(sam, ride.clock);
+    send(talker);
+    await ride.advance(5000);
+    expect([talker.closed, sam.network.dialsAtMs.length, heard]).toEqual([true, 1, []]);
+  });
+});
