@@ -3,14 +3,20 @@ import type { Ending } from './types';
 
 /** What a rider is told when a ride or a request ends without their asking, on screen and in a notification. */
 export const ENDING_MESSAGES: Record<Ending, PushMessage> = {
-  denied: { title: 'Request declined', body: 'The host did not let you in this time.' },
+  denied: { title: 'Request declined', body: 'The host did not let you in. Try again later, or find another ride.' },
   expired: { title: 'Request expired', body: 'The host did not answer in time. You can ask again.' },
-  ended: { title: 'Ride ended', body: 'The ride is over, and your microphone is off.' },
+  ended: { title: 'Ride ended', body: 'Your microphone is off. Start a ride, or find another.' },
   removed: { title: 'Removed from the ride', body: 'The host removed you, and your microphone is off.' },
-  replaced: { title: 'Ride moved to another device', body: 'You joined on another device, so this microphone is off.' },
-  left: { title: 'You left the ride', body: 'Your microphone is off.' },
+  replaced: {
+    title: 'Ride moved to another device',
+    body: 'This microphone is off. Tap Active ride on Home to bring the ride back.',
+  },
+  left: { title: 'You left the ride', body: 'Your microphone is off. Ask to join to go back.' },
   not_member: { title: 'No longer in the ride', body: 'Your microphone is off. Ask to join again.' },
   no_entitlement: { title: 'Subscription needed', body: 'Renew your subscription to get back into the ride.' },
   signed_out: { title: 'Signed out', body: 'Your microphone is off. Sign in to ride again.' },
-  signal_lost: { title: 'No signal for 30 minutes', body: 'You are out of the ride, and your microphone is off.' },
+  signal_lost: {
+    title: 'No signal for 30 minutes',
+    body: 'You are out of the ride, and your microphone is off. Ask to join to go back.',
+  },
 };

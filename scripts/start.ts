@@ -1,0 +1,4 @@
+import { buildWeb } from './buildWeb';
+
+await buildWeb();
+await import('../server/src/main');
