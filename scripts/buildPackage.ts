@@ -21,5 +21,7 @@ await build({
   platform: 'node',
   target: 'node20',
   external: Object.keys(dependencies),
+  // The few libraries that the other workspaces bring are bundled, and some of them still call `require`.
+  banner: { js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);" },
 });
 cpSync(inServer('src/db/migrations'), inServer('dist/migrations'), { recursive: true });

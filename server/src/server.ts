@@ -7,7 +7,7 @@ import type { Config } from './config/env';
 import { createLogger } from './config/logger';
 import { connectRedis } from './config/redis';
 import type { ServerContext } from './context';
-import { openDatabase, type Database } from './db/database';
+import { openPostgres, type Database } from './db/database';
 import { openEmbeddedDatabase } from './db/embedded';
 import { listen } from './listener';
 import { createRides } from './rides';
@@ -35,7 +35,7 @@ export interface RunningServer {
 }
 
 const openConfiguredStorage = ({ DATABASE_URL, DATA_DIR }: Config) =>
-  DATABASE_URL ? openDatabase({ connectionString: DATABASE_URL }) : openEmbeddedDatabase(DATA_DIR);
+  DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbeddedDatabase(DATA_DIR);
 
 export async function startServer(config: Config, surroundings: Surroundings = {}): Promise<RunningServer> {
   const { clock = systemClock, output = process.stdout, openStorage = openConfiguredStorage } = surroundings;

@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { createPostgresDatabase, startTestServer } from '../../testing';
 import { loadSecret } from '../services/secret.service';
-import { openDatabase } from './database';
+import { openPostgres } from './database';
 
 const server = await startTestServer();
 const { db } = server.context;
@@ -45,14 +45,14 @@ it('says in one line that a database cannot be opened, without its password', as
   const rude = createServer((socket) => socket.resume().end()).listen(0, '127.0.0.1');
   await once(rude, 'listening');
   onTestFinished(() => void rude.close());
-  await expect(
-    openDatabase({ connectionString: `postgres://u:pw@127.0.0.1:${rude.address().port}/d` }),
-  ).rejects.toThrow(/^Cannot open the database: Connection terminated unexpectedly$/);
+  await expect(openPostgres(`postgres://u:pw@127.0.0.1:${rude.address().port}/d`)).rejects.toThrow(
+    /^Cannot open the database: Connection terminated unexpectedly$/,
+  );
 });
 
 it.runIf(process.env.TEST_DATABASE_URL)('lets servers that start together share one schema and secret', async () => {
   const connectionString = await createPostgresDatabase(process.env.TEST_DATABASE_URL);
-  const databases = await Promise.all([1, 2, 3, 4].map(() => openDatabase({ connectionString })));
+  const databases = await Promise.all([1, 2, 3, 4].map(() => openPostgres(connectionString)));
   onTestFinished(() => Promise.all(databases.map((each) => each.close())));
   const secrets = await Promise.all(databases.map(loadSecret));
   expect(secrets.every((secret) => secret.equals(secrets[0]))).toBe(true);

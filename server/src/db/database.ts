@@ -6,8 +6,8 @@ import { ApiError, startupStep } from '../errors';
 /** Well inside the app's own time-out, so that a rider is told "not available" and not left waiting. */
 const DATABASE_TIMEOUT_MS = 4000;
 const MIGRATIONS_DIR = fileURLToPath(new URL('migrations', import.meta.url));
-/** SQLSTATE classes: connection lost, out of resources, shutting down. */
-const OUTAGE_STATES = /^(08|53|57)/;
+/** SQLSTATE: connection lost, transaction timed out, out of resources, shutting down. */
+const OUTAGE_STATES = /^(08|25P03|53|57)/;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
@@ -84,3 +84,7 @@ export async function openDatabase(options: pg.PoolConfig): Promise<Database> {
     close: () => pool.end(),
   };
 }
+
+export const openPostgres = (connectionString: string): Promise<Database> =>
+  // A server that vanishes in mid-transaction must not keep a ride locked against the one that takes over.
+  openDatabase({ connectionString, idle_in_transaction_session_timeout: 2 * DATABASE_TIMEOUT_MS });
