@@ -1,6 +1,6 @@
 import { AUDIO } from '@gcv/protocol';
 import type { Denoiser } from '../ports';
-import { powerOf } from './level';
+import { powerOf, treblePowerOf } from './level';
 
 /** RNNoise returns each block two calls after taking it: one for its window's overlap and one of look-ahead. */
 export const CLEANING_DELAY_BLOCKS = 2;
@@ -12,9 +12,10 @@ const INT16_SCALE = 32_768;
 export interface CapturedBlock {
   capturedAtMs: number;
   readonly raw: Float32Array;
-  rawPower: number;
   readonly cleaned: Float32Array;
   cleanedPower: number;
+  /** The share of power that cleaning left: overall or, if more, in the treble, where wind's rumble does not reach. */
+  survivingShare: number;
   /** RNNoise's opinion as this block came out, by when it had heard 20 ms more. */
   voiceProbability: number;
 }
@@ -27,9 +28,9 @@ export class Cleaner {
   private readonly ring: CapturedBlock[] = Array.from({ length: KEPT_BLOCKS }, () => ({
     capturedAtMs: 0,
     raw: new Float32Array(AUDIO.blockSamples),
-    rawPower: 0,
     cleaned: new Float32Array(AUDIO.blockSamples),
     cleanedPower: 0,
+    survivingShare: 0,
     voiceProbability: 0,
   }));
 
@@ -43,7 +44,6 @@ export class Cleaner {
     const block = this.block(this.rawCount++);
     block.capturedAtMs = capturedAtMs;
     block.raw.set(samples);
-    block.rawPower = powerOf(samples);
   }
 
   /** Call once after each `add`. Returns the earlier block that is now clean, once there is one. */
@@ -59,6 +59,10 @@ export class Cleaner {
     const { cleaned } = block;
     for (let i = 0; i < length; i++) cleaned[i] = work[i]! / INT16_SCALE;
     block.cleanedPower = powerOf(cleaned);
+    block.survivingShare = Math.max(
+      block.cleanedPower / (powerOf(block.raw) + Number.EPSILON),
+      treblePowerOf(cleaned) / (treblePowerOf(block.raw) + Number.EPSILON),
+    );
     block.voiceProbability = voiceProbability;
     return block;
   }

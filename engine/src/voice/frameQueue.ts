@@ -1,6 +1,6 @@
 import { AUDIO, type VoiceFrame } from '@gcv/protocol';
 import type { Dsp, VoiceDecoder } from '../ports';
-import { powerOf, powerOfDb } from './level';
+import { AUDIBLE_POWER, powerOf, powerOfDb } from './level';
 import { steadyTimeMs } from './steadyTime';
 import type { PlayoutCounts } from './types';
 
@@ -10,8 +10,8 @@ const MAX_FRAMES = 56;
 const IMPOSSIBLE_POWER = 2;
 /** Quiet is measured against the talker's own recent peak, so that a soft voice keeps its consonants. */
 const QUIET_BELOW_PEAK = powerOfDb(-35);
+const DIP_BELOW_PEAK = powerOfDb(-12);
 const PEAK_DECAY_PER_FRAME = powerOfDb(-0.1);
-export const AUDIBLE_POWER = powerOfDb(-72);
 
 export interface DecodedFrame {
   readonly samples: Float32Array;
@@ -70,6 +70,10 @@ export class FrameQueue {
 
   isQuiet({ power }: DecodedFrame): boolean {
     return power < Math.max(AUDIBLE_POWER, this.peakPower * QUIET_BELOW_PEAK);
+  }
+
+  isDip({ power }: DecodedFrame): boolean {
+    return power < this.peakPower * DIP_BELOW_PEAK;
   }
 
   /** How much of what is waiting is more than silence. */

@@ -1,5 +1,6 @@
 import { SPEAKING } from '@gcv/protocol';
-import { AUDIBLE_POWER, type DecodedFrame } from './frameQueue';
+import type { DecodedFrame } from './frameQueue';
+import { AUDIBLE_POWER } from './level';
 
 /** A little past the talker's own rule, so that it decides only when their word never arrives. */
 const SOUNDLESS_FOR_MS = SPEAKING.endsAfterMs + 100;

@@ -6,16 +6,16 @@ import { FrameQueue, type DecodedFrame } from './frameQueue';
 import { HeardSpeaking } from './heardSpeaking';
 import { SAMPLES_PER_MS } from './level';
 import { Playhead } from './playhead';
-import { compressStart, MIN_PERIOD_SAMPLES } from './splice';
+import { crossfadeStart, MAX_PERIOD_SAMPLES, periodsAtStart } from './splice';
 import type { PlayoutCounts } from './types';
-import { LOOK_BACK_BLOCKS } from './utterance';
+import { MAX_LOOK_BACK_BLOCKS } from './utterance';
 
 /** An utterance opens with a burst of frames that the sender had been holding. */
-const LOOK_BACK_FRAMES = Math.ceil(((LOOK_BACK_BLOCKS + CLEANING_DELAY_BLOCKS) * AUDIO.blockMs) / AUDIO.frameMs);
+const LOOK_BACK_FRAMES = Math.ceil(((MAX_LOOK_BACK_BLOCKS + CLEANING_DELAY_BLOCKS) * AUDIO.blockMs) / AUDIO.frameMs);
 /** As much sound as can be hurried through within a second. Of a longer backlog, the oldest is dropped. */
 const MAX_BACKLOG_MS = 240;
-/** Speech runs at most this much faster: barely noticed for a small excess, and brisk for a large one. */
-const GENTLE_SPEED_UP = 0.15;
+/** Speech runs at most this much faster: for a syllable or two with a small excess, and brisker with a large one. */
+const GENTLE_SPEED_UP = 0.25;
 const BRISK_SPEED_UP = 0.4;
 const BRISK_ABOVE_SAMPLES = 40 * SAMPLES_PER_MS;
 
@@ -121,8 +121,13 @@ export class Playout {
   /** Returns how many samples were cut from the start of the frame. */
   private compress(frame: DecodedFrame, excessSamples: number): number {
     this.samplesUntilCompression = Math.max(0, this.samplesUntilCompression - AUDIO.frameSamples);
-    if (excessSamples < Math.max(MIN_PERIOD_SAMPLES, AUDIO.blockSamples) || this.samplesUntilCompression > 0) return 0;
-    const cutSamples = compressStart(frame.samples, excessSamples);
+    if (excessSamples <= 0 || this.samplesUntilCompression > 0) return 0;
+    // A vowel gives up only whole pitch periods. What is left over goes in the next dip between syllables.
+    const isDip = this.queue.isDip(frame);
+    if (!isDip && excessSamples < AUDIO.blockSamples) return 0;
+    const fitsDip = isDip && excessSamples <= MAX_PERIOD_SAMPLES;
+    const cutSamples = fitsDip ? excessSamples : periodsAtStart(frame.samples, excessSamples);
+    crossfadeStart(frame.samples, cutSamples);
     this.samplesUntilCompression =
       cutSamples / (excessSamples > BRISK_ABOVE_SAMPLES ? BRISK_SPEED_UP : GENTLE_SPEED_UP);
     this.counts.compressedMs += cutSamples / SAMPLES_PER_MS;

@@ -3,9 +3,10 @@ import type { Dsp, EncoderSettings, VoiceEncoder } from '../ports';
 import { Cleaner } from './cleaner';
 import { SpeechDetector } from './speechDetector';
 import type { SendGate, VoiceSender, VoiceSenderListener } from './types';
-import { LOOK_BACK_BLOCKS, UtteranceFinder } from './utterance';
+import { startOfUtterance, UtteranceFinder } from './utterance';
 
-const ENCODER: EncoderSettings = { application: 'lowDelay', bitrateBps: 24_000, complexity: 5 };
+/** The low-delay mode looks ahead 2.5 ms, not 6.5, and has no high-pass filter to colour raw sound. */
+const ENCODER: EncoderSettings = { application: 'lowDelay', bitrateBps: 28_000, complexity: 5 };
 const BLOCKS_PER_FRAME = AUDIO.frameMs / AUDIO.blockMs;
 
 /**
@@ -28,7 +29,7 @@ export function createVoiceSender(dsp: Dsp, listener: VoiceSenderListener): Voic
   let span: Span | undefined;
   let detector = new SpeechDetector();
   let speaking = false;
-  let noiseCancel = true;
+  let sent: 'raw' | 'cleaned' = 'cleaned';
   let sequence = 0;
 
   function endUtterance(current: Span): void {
@@ -46,19 +47,18 @@ export function createVoiceSender(dsp: Dsp, listener: VoiceSenderListener): Voic
   function startUtterance(current: Span): void {
     current.encoder = dsp.createEncoder(ENCODER);
     current.startsUtterance = true;
-    current.nextBlock = Math.max(current.nextBlock, current.cleaner.cleanedCount - LOOK_BACK_BLOCKS);
+    current.nextBlock = startOfUtterance(current.cleaner, current.nextBlock, sent);
   }
 
   function sendReadyFrames(current: Span): void {
     const { cleaner } = current;
-    const readyBlocks = noiseCancel ? cleaner.cleanedCount : cleaner.rawCount;
+    const readyBlocks = sent === 'cleaned' ? cleaner.cleanedCount : cleaner.rawCount;
     // The listener may close the gate, which takes the encoder away.
     while (current.encoder && current.nextBlock + BLOCKS_PER_FRAME <= readyBlocks) {
       const { startsUtterance } = current;
-      const { capturedAtMs } = cleaner.block(current.nextBlock);
+      const { capturedAtMs } = cleaner.block(current.nextBlock, sent);
       for (let offset = 0; offset < frame.length; offset += AUDIO.blockSamples) {
-        const block = cleaner.block(current.nextBlock++);
-        frame.set(noiseCancel ? block.cleaned : block.raw, offset);
+        frame.set(cleaner.block(current.nextBlock++)[sent], offset);
       }
       const payload = current.encoder.encode(frame);
       current.startsUtterance = false;
@@ -108,7 +108,7 @@ export function createVoiceSender(dsp: Dsp, listener: VoiceSenderListener): Voic
       };
     },
     setNoiseCancel(on) {
-      noiseCancel = on;
+      sent = on ? 'cleaned' : 'raw';
     },
     dispose: endSpan,
   };

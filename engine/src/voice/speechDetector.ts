@@ -1,21 +1,21 @@
 import { AUDIO, SPEAKING } from '@gcv/protocol';
 import type { CapturedBlock } from './cleaner';
-import { powerOfDb } from './level';
+import { AUDIBLE_POWER, powerOfDb } from './level';
 
-const SURE_PROBABILITY = 0.9;
-const FAINTEST_POWER = powerOfDb(-66);
-const MIN_SURVIVING_SHARE = powerOfDb(-22);
-const LONGEST_GAP_MS = 100;
+const SURE_PROBABILITY = 0.8;
+const SURE_SHARE = powerOfDb(-15);
+/** The closure of a "p" or "t" does not restart the 200 ms, though it does not count toward them. */
+const LONGEST_GAP_MS = 60;
 
-function isSpeech({ voiceProbability, cleanedPower, rawPower }: CapturedBlock): boolean {
-  return (
-    voiceProbability > SURE_PROBABILITY &&
-    cleanedPower > FAINTEST_POWER &&
-    cleanedPower > rawPower * MIN_SURVIVING_SHARE
-  );
+/**
+ * RNNoise often calls rain or traffic voice while removing nearly all of it, so its probability counts only when
+ * the sound also survives cleaning. A share, unlike a level, is the same for a soft talker and a loud one.
+ */
+export function isSpeech({ voiceProbability, cleanedPower, survivingShare }: CapturedBlock): boolean {
+  return voiceProbability > SURE_PROBABILITY && survivingShare > SURE_SHARE && cleanedPower > AUDIBLE_POWER;
 }
 
-/** The 200 ms / 600 ms rule, on the cleaned signal. */
+/** The 200 ms / 600 ms rule. */
 export class SpeechDetector {
   speaking = false;
   private speechMs = 0;

@@ -2,7 +2,7 @@ import { AUDIO } from '@gcv/protocol';
 import { SAMPLES_PER_MS } from './level';
 
 /** Voices lie between 400 Hz and 67 Hz. The longest period and the matched stretch together fill one frame. */
-export const MIN_PERIOD_SAMPLES = 2.5 * SAMPLES_PER_MS;
+const MIN_PERIOD_SAMPLES = 2.5 * SAMPLES_PER_MS;
 export const MAX_PERIOD_SAMPLES = 15 * SAMPLES_PER_MS;
 const MATCH_SAMPLES = AUDIO.frameSamples - MAX_PERIOD_SAMPLES;
 /** Pitch lives well below 3 kHz, so the search runs at 6 kHz and only its best answer is refined. */
@@ -38,15 +38,18 @@ function findPeriod(samples: Float32Array, anchor: number, direction: 1 | -1, ma
   return best;
 }
 
-/** Cuts whole pitch periods from the start of a frame without changing its pitch. Returns where it now starts. */
-export function compressStart(frame: Float32Array, maxSamples: number): number {
-  const period = findPeriod(frame, 0, 1, Math.min(maxSamples, MAX_PERIOD_SAMPLES));
-  // Backwards, because a short period makes the two stretches overlap.
+/** The cut of at most `maxSamples` that takes whole pitch periods from the start of a frame. */
+export function periodsAtStart(frame: Float32Array, maxSamples: number): number {
+  return findPeriod(frame, 0, 1, Math.min(maxSamples, MAX_PERIOD_SAMPLES));
+}
+
+/** Fades a frame's start into the sound at `cut`, so that it can be played from there. */
+export function crossfadeStart(frame: Float32Array, cut: number): void {
+  // Backwards, because a short cut makes the two stretches overlap.
   for (let i = MATCH_SAMPLES - 1; i >= 0; i--) {
     const share = i / MATCH_SAMPLES;
-    frame[period + i] = frame[i]! * (1 - share) + frame[period + i]! * share;
+    frame[cut + i] = frame[i]! * (1 - share) + frame[cut + i]! * share;
   }
-  return period;
 }
 
 /** Turns the last pitch period of a frame that has been played into a loop. Returns where the loop starts. */

@@ -1,17 +1,55 @@
 import { AUDIO } from '@gcv/protocol';
-import type { CapturedBlock } from './cleaner';
-import { powerOfDb } from './level';
+import type { CapturedBlock, Cleaner } from './cleaner';
+import { AUDIBLE_POWER, powerOf, powerOfDb } from './level';
+import { isSpeech, SpeechDetector } from './speechDetector';
 
-export const LOOK_BACK_BLOCKS = 4;
-const HOLD_MS = 400;
+/** A consonant can come through cleaning whole before RNNoise calls it voice. */
+const INTACT = { share: powerOfDb(-10), power: powerOfDb(-60) };
+/** Enough to carry an utterance on, or to resume a sentence, though not to start one. */
+const LIKELY = { probability: 0.5, share: powerOfDb(-24) };
 
-/** Decides which stretches of capture are worth sending. */
+/** The hold grows with the speech heard: a gust that slips through costs a few frames, and a sentence stays whole. */
+const MIN_HOLD_MS = 100;
+const MAX_HOLD_MS = 300;
+const HOLD_PER_SPEECH_BLOCK_MS = 20;
+
+/** About as long as an "s" or an "h". */
+export const MAX_LOOK_BACK_BLOCKS = 8;
+const LEAD_IN_BELOW_TRIGGER = powerOfDb(-12);
+
+/** Decides which stretches of capture are worth sending. It never waits for the 200 ms rule. */
 export class UtteranceFinder {
-  private holdMs = 0;
+  /** Its own, since the rider's speaking flag also hears what may not be sent. */
+  private readonly sentence = new SpeechDetector();
+  private holdMs = MIN_HOLD_MS;
+  private remainingMs = 0;
 
-  hear({ voiceProbability, cleanedPower }: CapturedBlock): boolean {
-    if (voiceProbability > 0.5 && cleanedPower > powerOfDb(-66)) this.holdMs = HOLD_MS;
-    else this.holdMs = Math.max(0, this.holdMs - AUDIO.blockMs);
-    return this.holdMs > 0;
+  /** Returns whether this block is part of an utterance. */
+  hear(block: CapturedBlock): boolean {
+    const { voiceProbability, cleanedPower, survivingShare } = block;
+    const isUnderWay = this.remainingMs > 0 || this.sentence.speaking;
+    const isSure = isSpeech(block);
+    const isIntact = survivingShare > INTACT.share && cleanedPower > INTACT.power;
+    const isLikely =
+      voiceProbability > LIKELY.probability && survivingShare > LIKELY.share && cleanedPower > AUDIBLE_POWER;
+    this.sentence.hear(block);
+
+    if (!isUnderWay) this.holdMs = MIN_HOLD_MS;
+    if (isSure) this.holdMs = Math.min(this.holdMs + HOLD_PER_SPEECH_BLOCK_MS, MAX_HOLD_MS);
+    if (isSure || isIntact || (isLikely && isUnderWay)) this.remainingMs = this.holdMs;
+    else this.remainingMs = Math.max(0, this.remainingMs - AUDIO.blockMs);
+    return this.remainingMs > 0;
   }
+}
+
+/**
+ * The block that starts an utterance found in the latest cleaned one. Whatever is sent from the past is heard late
+ * until the listener has caught up, so it reaches back only as far as there was sound, and one block more.
+ */
+export function startOfUtterance(cleaner: Cleaner, earliestBlock: number, sent: 'raw' | 'cleaned'): number {
+  const trigger = cleaner.cleanedCount - 1;
+  const leadInPower = Math.max(cleaner.block(trigger).cleanedPower * LEAD_IN_BELOW_TRIGGER, AUDIBLE_POWER);
+  let start = Math.max(earliestBlock, trigger - MAX_LOOK_BACK_BLOCKS);
+  while (start + 1 < trigger && powerOf(cleaner.block(start + 1)[sent]) < leadInPower) start++;
+  return start;
 }

@@ -1,0 +1,74 @@
+import { AUDIO } from '@gcv/protocol';
+import wavefile from 'wavefile';
+import { MAX_RATE_HZ, MIN_RATE_HZ, resample } from './resample';
+
+const FORMAT = { pcm: 1, float: 3, aLaw: 6, muLaw: 7, extensible: 0xfffe } as const;
+
+interface WavFormat {
+  audioFormat: number;
+  numChannels: number;
+  sampleRate: number;
+  bitsPerSample: number;
+  subformat: number[];
+}
+
+function parse(bytes: Uint8Array): wavefile.WaveFile {
+  try {
+    return new wavefile.WaveFile(bytes);
+  } catch {
+    throw new Error('it is not a WAV file');
+  }
+}
+
+/** wavefile's own unpacking takes extensible floats for integers, and is slow on long recordings. */
+function sampleReader(wav: wavefile.WaveFile): { count: number; read(index: number): number } {
+  const { audioFormat, subformat, bitsPerSample } = wav.fmt as WavFormat;
+  const format = audioFormat === FORMAT.extensible ? subformat[0] : audioFormat;
+  if (format === FORMAT.aLaw || format === FORMAT.muLaw) {
+    wav[format === FORMAT.aLaw ? 'fromALaw' : 'fromMuLaw']();
+    return sampleReader(wav);
+  }
+  const data = Buffer.from((wav.data as { samples: Uint8Array }).samples);
+  const width = Math.ceil(bitsPerSample / 8);
+  const count = Math.floor(data.length / width);
+  const order = wav.container === 'RIFX' ? 'BE' : 'LE';
+  if (format === FORMAT.pcm && width === 1) return { count, read: (i) => data[i]! / 128 - 1 };
+  if (format === FORMAT.pcm && width >= 2 && width <= 4) {
+    const [readInt, fullScale] = [data[`readInt${order}`].bind(data), 2 ** (8 * width - 1)];
+    return { count, read: (i) => readInt(i * width, width) / fullScale };
+  }
+  if (format === FORMAT.float && (width === 4 || width === 8)) {
+    const readFloat = data[`read${width === 4 ? 'Float' : 'Double'}${order}`].bind(data);
+    return { count, read: (i) => Math.max(-1, Math.min(1, readFloat(i * width) || 0)) };
+  }
+  throw new Error('its encoding is not PCM, floating point, A-law or mu-law');
+}
+
+/** A WAV file as 48 kHz mono. What it throws says what is wrong with "it". */
+export async function decodeWav(bytes: Uint8Array): Promise<Float32Array> {
+  const wav = parse(bytes);
+  const { numChannels, sampleRate } = wav.fmt as WavFormat;
+  if (numChannels === 0) throw new Error('it has no channels');
+  if (sampleRate < MIN_RATE_HZ || sampleRate > MAX_RATE_HZ) {
+    throw new Error(`its sample rate, ${sampleRate} Hz, is not between ${MIN_RATE_HZ} and ${MAX_RATE_HZ} Hz`);
+  }
+  const { count, read } = sampleReader(wav);
+  const mono = new Float32Array(Math.floor(count / numChannels)).map((_, i) => {
+    let sum = 0;
+    for (let channel = 0; channel < numChannels; channel++) sum += read(i * numChannels + channel);
+    return sum / numChannels;
+  });
+  return resample(mono, sampleRate, AUDIO.sampleRateHz);
+}
+
+/** 48 kHz mono sound, within full scale, as a 16-bit WAV file. */
+export function encodeWav(sound: Float32Array): Uint8Array {
+  const wav = new wavefile.WaveFile();
+  wav.fromScratch(
+    1,
+    AUDIO.sampleRateHz,
+    '16',
+    sound.map((sample) => Math.round(sample * 32_767)),
+  );
+  return wav.toBuffer();
+}
