@@ -6,7 +6,7 @@ import { Gateway } from '../realtime/gateway';
 import { Hubs } from '../realtime/hubs';
 import { audit, AUDIT_MS } from './audit';
 import { BEAT_MS, Membership } from './membership';
-import { connectNotices } from './notices';
+import { createNotices, type Notice } from './notices';
 
 /** Runs `work` after every pause, never twice at once. Only the first failure of a run of them is logged. */
 function repeat({ clock, logger }: ServerContext, name: string, pauseMs: number, work: () => Promise<void>): Cancel {
@@ -35,17 +35,20 @@ export function carryInCluster(context: ServerContext, redis: Redis): Carrier {
   const membership = new Membership(context, (rideId) => notices.send({ type: 'claimed', rideId }));
   const hubs = new Hubs(context, membership);
   const gateway = new Gateway(context, hubs);
-  const notices = connectNotices(gateway.io, redis, (notice) => {
+  const notices = createNotices(gateway.io, redis);
+  const chores: Cancel[] = [];
+
+  function onNotice(notice: Notice) {
     if (notice.type === 'signedOut') gateway.signOut(notice.id);
     else if (notice.type === 'claimed') hubs.release(notice.rideId);
     else if (hubs.has(notice.rideId)) {
       hubs.sync(notice.rideId).catch((err: unknown) => logger.warn({ err }, 'Reading a changed ride failed'));
     }
-  });
-  const chores: Cancel[] = [];
+  }
 
   return {
     async start(httpServer) {
+      await notices.listen(onNotice);
       await membership.beat();
       gateway.attach(httpServer);
       chores.push(

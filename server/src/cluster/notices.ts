@@ -11,25 +11,24 @@ export type Notice =
 const ignore = () => undefined;
 
 /** Notices are for speed alone: one that is lost while Redis is away is made good by the next audit. */
-export function connectNotices(io: Server, redis: Redis, onNotice: (notice: Notice) => void) {
-  // The adapter never catches a failed command, so these two wait for Redis where the shared client would fail.
-  const patient = {
-    lazyConnect: false,
+export function createNotices(io: Server, redis: Redis) {
+  // The adapter never catches a failed command, so its subscriber waits for Redis, and its publisher never rejects.
+  const subscriber = redis.duplicate({
     enableOfflineQueue: true,
     maxRetriesPerRequest: null,
     commandTimeout: undefined,
-  };
-  const [publisher, subscriber] = [redis.duplicate(patient), redis.duplicate(patient)];
-  for (const client of [publisher, subscriber]) client.on('error', ignore);
-  io.adapter(createAdapter(publisher, subscriber));
-  io.on('notice', onNotice);
+  });
+  subscriber.on('error', ignore);
+  const publish = (channel: string, message: string) => redis.publish(channel, message).catch(ignore);
+
   return {
-    send(notice: Notice) {
-      if (publisher.status === 'ready') io.serverSideEmit('notice', notice);
+    async listen(onNotice: (notice: Notice) => void): Promise<void> {
+      io.adapter(createAdapter({ publish, on: ignore, off: ignore }, subscriber));
+      io.on('notice', onNotice);
+      // Answered once the subscriptions before it stand.
+      await subscriber.ping();
     },
-    close() {
-      publisher.disconnect();
-      subscriber.disconnect();
-    },
+    send: (notice: Notice) => void io.serverSideEmit('notice', notice),
+    close: () => subscriber.disconnect(),
   };
 }
