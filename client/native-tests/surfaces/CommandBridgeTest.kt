@@ -20,26 +20,48 @@ private fun transcriptOf(script: List<String>): List<String> {
         lines.add(line)
         val words = line.split(" ")
         when (words[0]) {
-            "listen" ->
+            "listen" -> {
                 bridge.listener = { (id, action, ride) ->
                     note("event $id ${action.key} ${ride.key} ${if (ride.muted) "muted" else "live"}")
                 }
-            "ride" -> bridge.ride = CommandBridge.Ride(words[1], words[2] == "muted")
-            "noRide" -> bridge.ride = null
-            "send" ->
+            }
+
+            "ride" -> {
+                bridge.ride = CommandBridge.Ride(words[1], words[2] == "muted")
+            }
+
+            "noRide" -> {
+                bridge.ride = null
+            }
+
+            "send" -> {
                 bridge.send(RideAction.entries.first { it.key == words[1] }, words.getOrNull(2)) {
                     note("reply ${words[1]} $it")
                 }
-            "waiting" -> note(bridge.isWaiting(words[1].toInt()))
-            "complete" -> note(bridge.complete(words[1].toInt(), words[2]))
-            "suspend" -> nowMs += words[1].toLong()
+            }
+
+            "waiting" -> {
+                note(bridge.isWaiting(words[1].toInt()))
+            }
+
+            "complete" -> {
+                bridge.complete(words[1].toInt(), words[2])
+            }
+
+            "suspend" -> {
+                nowMs += words[1].toLong()
+            }
+
             "advance" -> {
                 nowMs += words[1].toLong()
                 val due = timers.filter { it.first <= nowMs }
                 timers.removeAll(due)
                 due.forEach { it.second() }
             }
-            else -> error("Unknown step: $line")
+
+            else -> {
+                error("Unknown step: $line")
+            }
         }
     }
     return lines

@@ -10,9 +10,10 @@ import { BRIDGE_SCENARIOS } from '../../src/surfaces/testing/bridgeScenarios';
 import { musicOf, riderNamed, ridingSnapshot } from '../../src/surfaces/testing/snapshots';
 import { kotlin, kotlinc } from '../tools/kotlin';
 import { CLIENT_DIR } from '../tools/run';
-import { swift } from '../tools/swift';
+import { swift, swiftc } from '../tools/swift';
 
-const { kotlinWording, swiftWording } = createRequire(__filename)('../../plugins/surfaces/nativeWording');
+const load = createRequire(join(CLIENT_DIR, 'plugins/withSurfaces.js'));
+const { kotlinWording, swiftWording } = load('./surfaces/nativeWording');
 
 const MODULE = join(CLIENT_DIR, 'modules/ride-surfaces');
 const CUES = ['live', 'muted', 'unmuted', 'signalLost', 'signalBack', 'microphoneFailed', 'request', 'host', 'ended'];
@@ -74,3 +75,9 @@ test('the Kotlin bridge passes every scenario', async () => {
   const main = 'expo.modules.ridesurfaces.CommandBridgeTestKt';
   expect((await kotlin(['-cp', classes, main, join(folder, 'scenarios.txt')])).trim()).toBe(scenarios);
 }, 600_000);
+
+test('the generated App Intents parse', async () => {
+  const file = join(folder, 'RideIntents.swift');
+  writeFileSync(file, load('./surfaces/appIntents'));
+  await expect(swiftc(['-parse', file])).resolves.toBe('');
+});

@@ -1,4 +1,5 @@
 import type { Cue, RiderView, Snapshot } from '@gcv/engine';
+import { riderLabel } from '../features/ride/riderLabel';
 import type { Action } from './actions';
 
 /** The live activity and Android's notification. It names no speaker: both systems ration updates. */
@@ -26,17 +27,17 @@ interface WatchAlert {
   notice: string | null;
 }
 
+// The session raises notifications of its own for the last four.
 const WATCH_ALERTS: Record<Cue, WatchAlert> = {
   live: { haptic: 'start', notice: 'Your microphone is live' },
   muted: { haptic: 'directionDown', notice: null },
   unmuted: { haptic: 'directionUp', notice: null },
   signalLost: { haptic: 'retry', notice: 'No signal' },
   signalBack: { haptic: 'success', notice: 'Back with the pack' },
-  microphoneFailed: { haptic: 'failure', notice: 'Your microphone stopped' },
-  // The session raises a notification of its own for a request.
+  microphoneFailed: { haptic: 'failure', notice: null },
   request: { haptic: 'notification', notice: null },
-  host: { haptic: 'click', notice: 'You are now the host' },
-  ended: { haptic: 'stop', notice: 'You are out of the ride' },
+  host: { haptic: 'click', notice: null },
+  ended: { haptic: 'stop', notice: null },
 };
 
 /** A live activity's whole state may take 4 KB, and a name of emoji can be a kilobyte by itself. */
@@ -48,14 +49,14 @@ function oneLine(text: string): string {
 }
 
 /** Says "live" only when the pack can hear the rider. */
-function statusOf({ phase, microphone, onCall, signal, muted }: Snapshot): string {
+export function statusOf({ phase, microphone, onCall, signal, muted }: Snapshot): string {
   const withMute = (status: string) => (muted ? `Muted, ${status.toLowerCase()}` : status);
   if (microphone === 'failed' || microphone === 'denied') return 'Microphone unavailable';
-  if (phase === 'waiting') return withMute('Waiting for host');
   if (onCall) return withMute('On a call');
+  if (microphone !== 'ready') return withMute('Microphone paused');
+  if (phase === 'waiting') return withMute('Waiting for host');
   if (signal !== 'connected') return withMute(signal === 'connecting' ? 'Connecting' : 'Reconnecting');
-  if (muted) return 'Muted';
-  return microphone === 'ready' ? 'Microphone live' : 'Microphone paused';
+  return muted ? 'Muted' : 'Microphone live';
 }
 
 export function panelOf(snapshot: Snapshot, rideKey: string | null): Panel | null {
@@ -73,21 +74,20 @@ export function panelOf(snapshot: Snapshot, rideKey: string | null): Panel | nul
   };
 }
 
-const RIDER_STATES = [
-  { flag: 'speaking', word: 'speaking', symbol: 'waveform' },
-  { flag: 'reconnecting', word: 'reconnecting', symbol: 'wifi.slash' },
-  { flag: 'onCall', word: 'on a call', symbol: 'phone.fill' },
-  { flag: 'muted', word: 'muted', symbol: 'mic.slash.fill' },
+/** A row has room for one symbol, and the first that applies is shown. */
+const RIDER_SYMBOLS = [
+  ['speaking', 'waveform'],
+  ['reconnecting', 'wifi.slash'],
+  ['onCall', 'phone.fill'],
+  ['muted', 'mic.slash.fill'],
 ] as const;
 
 function watchRowOf(rider: RiderView): WatchFace['riders'][number] {
-  const states = RIDER_STATES.filter(({ flag }) => rider[flag]);
-  const name = rider.isSelf ? 'You' : oneLine(rider.displayName);
   return {
     id: rider.userId,
-    name,
-    label: [name, ...states.map(({ word }) => word)].join(', '),
-    symbol: states[0]?.symbol ?? 'person.fill',
+    name: rider.displayName,
+    label: riderLabel(rider),
+    symbol: RIDER_SYMBOLS.find(([flag]) => rider[flag])?.[1] ?? 'person.fill',
     speaking: rider.speaking,
   };
 }

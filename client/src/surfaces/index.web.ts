@@ -1,9 +1,10 @@
 import type { RideSession, Snapshot } from '@gcv/engine';
 import { type Action, ACTIONS } from './actions';
 
-type Handlers = Record<string, MediaSessionActionHandler | null>;
+/** `isActivating` says which way a microphone button is going, in the browsers that know. */
+type Handler = (details: MediaSessionActionDetails & { isActivating?: boolean }) => void;
 
-function setHandlers(handlers: Handlers): void {
+function setHandlers(handlers: Record<string, Handler | null>): void {
   for (const [name, handler] of Object.entries(handlers)) {
     try {
       navigator.mediaSession.setActionHandler(name as MediaSessionAction, handler);
@@ -15,35 +16,35 @@ function setHandlers(handlers: Handlers): void {
 
 /** Joins the browser's call controls and media keys to the session. Call it once. */
 export function connectSurfaces(session: RideSession): void {
-  if (!('mediaSession' in navigator)) return;
   const media = navigator.mediaSession;
-  const run = (action: Action) => () => void session.dispatch(ACTIONS[action].command);
+  // Android's web views have none.
+  if (!media) return;
+  const run = (action: Action) => void session.dispatch(ACTIONS[action].command);
+  const seek: Handler = ({ seekTime = 0 }) =>
+    void session.dispatch({ type: 'playback', change: { action: 'seek', positionMs: Math.round(seekTime * 1000) } });
   let shown: string | undefined;
 
-  function show({ phase, ride, muted, music }: Snapshot): void {
-    const inRide = phase === 'waiting' || phase === 'riding';
+  function show({ ride, muted, music }: Snapshot): void {
     const song = music.queue[0];
-    const durationMs = song?.durationMs ?? 0;
     media.setPositionState(
-      song && { duration: durationMs / 1000, position: Math.min(music.positionMs, durationMs) / 1000 },
+      song && { duration: song.durationMs / 1000, position: Math.min(music.positionMs, song.durationMs) / 1000 },
     );
-    const state = JSON.stringify([inRide, ride?.id, muted, song?.id, music.playing]);
+    const state = JSON.stringify([ride, muted, song?.id, music.playing]);
     if (state === shown) return;
     shown = state;
 
-    const seek: MediaSessionActionHandler = ({ seekTime = 0 }) =>
-      void session.dispatch({ type: 'playback', change: { action: 'seek', positionMs: Math.round(seekTime * 1000) } });
     setHandlers({
-      togglemicrophone: inRide ? run(muted ? 'unmute' : 'mute') : null,
-      hangup: inRide ? run('leave') : null,
-      play: song ? run('play') : null,
-      pause: song ? run('pause') : null,
-      nexttrack: song ? run('skip') : null,
+      togglemicrophone: ride && (({ isActivating = muted }) => run(isActivating ? 'unmute' : 'mute')),
+      hangup: ride && (() => run('leave')),
+      play: song ? () => run('play') : null,
+      pause: song ? () => run('pause') : null,
+      nexttrack: song ? () => run('skip') : null,
       seekto: song ? seek : null,
     });
-    media.metadata =
-      inRide && ride ? new MediaMetadata({ title: song?.title ?? ride.name, artist: song?.artist ?? '' }) : null;
+    media.metadata = ride && new MediaMetadata({ title: song?.title ?? ride.name, artist: song?.artist ?? '' });
     media.playbackState = song ? (music.playing ? 'playing' : 'paused') : 'none';
+    // In Chromium this only draws the button. Safari, known by its audio session, would stop the capture itself.
+    if (!('audioSession' in navigator)) void media.setMicrophoneActive?.(!muted);
   }
 
   session.subscribe(show);

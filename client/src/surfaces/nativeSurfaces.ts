@@ -8,20 +8,25 @@ export type NativeSurfaces = Pick<typeof rideSurfaces, 'isWaiting' | 'complete' 
   addListener(event: 'command', listener: (command: SurfaceCommand) => void): unknown;
 };
 
-function answerFor(outcome: Outcome, wasMuted: boolean): Answer {
-  // The session can hear of the closed gate before the command that closed it.
-  if (outcome === 'alreadyMuted' && !wasMuted) return 'muted';
-  return outcome in ANSWERS ? (outcome as Answer) : 'failed';
+const MUTE_STATES: Outcome[] = ['muted', 'alreadyMuted', 'unmuted', 'alreadyUnmuted'];
+
+function answerFor(outcome: Outcome, wasMuted: boolean, { muted, phase, signal }: Snapshot): Answer {
+  if (!MUTE_STATES.includes(outcome)) return outcome in ANSWERS ? (outcome as Answer) : 'failed';
+  // A later command may have overtaken this one, so the answer names the state as it is now.
+  // And "already" needs `wasMuted`, since the session can hear of the closed gate before the command that closed it.
+  if (muted) return outcome === 'alreadyMuted' && wasMuted ? 'alreadyMuted' : 'muted';
+  if (phase === 'waiting') return 'stillWaiting';
+  if (signal !== 'connected') return 'unmutedNoSignal';
+  return outcome === 'alreadyUnmuted' ? outcome : 'unmuted';
 }
 
 /** Names one stay in one ride: leaving and coming back gives a new key. */
 function trackRideKey(): (snapshot: Snapshot) => string | null {
   let rideId: string | undefined;
   let stays = 0;
-  return ({ phase, ride }) => {
-    const currentId = phase === 'waiting' || phase === 'riding' ? ride?.id : undefined;
-    if (currentId !== rideId) stays++;
-    rideId = currentId;
+  return ({ ride }) => {
+    if (ride?.id !== rideId) stays++;
+    rideId = ride?.id;
     return rideId === undefined ? null : `${rideId}:${stays}`;
   };
 }
@@ -57,10 +62,8 @@ export function connectNativeSurfaces(session: RideSession, native: NativeSurfac
       return;
     }
     const outcome = await session.dispatch(ACTIONS[action].command);
-    const heard = native.complete(id, ANSWERS[answerFor(outcome, wasMuted)]);
-    // The rider has been told "You're muted", so an Unmute that finished late is undone.
-    if (!heard && action === 'unmute' && rideKeyOf(session.snapshot()) === rideKey)
-      void session.dispatch({ type: 'mute' });
+    // If this is too late for an Unmute, native code has closed the gate, and the session hears of that by itself.
+    native.complete(id, ANSWERS[answerFor(outcome, wasMuted, session.snapshot())]);
   }
 
   native.addListener('command', (command) => void run(command));

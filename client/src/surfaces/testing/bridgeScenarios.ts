@@ -12,12 +12,12 @@ export const BRIDGE_SCENARIOS: Record<string, string[]> = {
   'passes on the answer, having closed the gate first': [
     ...riding,
     ...['send mute', '> gate', '> event 1 mute A live'],
-    ...['waiting 1', '> true', 'complete 1 yes', '> reply mute yes', '> true', timeOut],
+    ...['waiting 1', '> true', 'complete 1 yes', '> reply mute yes', timeOut],
   ],
   'closes the gate first for leave': [...riding, 'send leave', '> gate', '> event 1 leave A live'],
   'tells JavaScript that the rider was muted': [
     ...['listen', 'ride A muted', 'send unmute', '> event 1 unmute A muted'],
-    ...['complete 1 yes', '> reply unmute yes', '> true', timeOut],
+    ...['complete 1 yes', '> reply unmute yes', timeOut],
   ],
   'answers a cold launch at once, and queues nothing': [
     ...['send unmute', `> reply unmute ${ANSWERS.notInRide}`, 'send mute', `> reply mute ${ANSWERS.notInRide}`],
@@ -28,12 +28,12 @@ export const BRIDGE_SCENARIOS: Record<string, string[]> = {
     ...riding,
     ...['send mute', '> gate', '> event 1 mute A live', `advance ${ANSWER_WITHIN_MS - 1}`, 'waiting 1', '> true'],
     ...['advance 1', '> gate', `> reply mute ${ANSWERS.muteUnanswered}`],
-    ...['waiting 1', '> false', 'complete 1 late', '> false'],
+    ...['waiting 1', '> false', 'complete 1 late'],
   ],
   'closes the gate on an unmute that times out': [
     ...riding,
     ...['send unmute', '> event 1 unmute A live', 'waiting 1', '> true'],
-    ...[timeOut, '> gate', `> reply unmute ${ANSWERS.unmuteUnanswered}`, 'complete 1 late', '> false'],
+    ...[timeOut, '> gate', `> reply unmute ${ANSWERS.unmuteUnanswered}`, 'complete 1 late'],
   ],
   'leaves the gate alone for music': [
     ...riding,
@@ -46,14 +46,14 @@ export const BRIDGE_SCENARIOS: Record<string, string[]> = {
   ],
   'takes only the first of two answers': [
     ...riding,
-    ...['send pause', '> event 1 pause A live', 'complete 1 first', '> reply pause first', '> true'],
-    ...['complete 1 second', '> false', 'complete 7 unknown', '> false'],
+    ...['send pause', '> event 1 pause A live', 'complete 1 first', '> reply pause first'],
+    ...['complete 1 second', 'complete 7 unknown'],
   ],
   'gives concurrent commands their own answers': [
     ...riding,
     ...['send play', '> event 1 play A live', 'send unmute', '> event 2 unmute A live'],
-    ...['send skip', '> event 3 skip A live', 'complete 2 two', '> reply unmute two', '> true'],
-    ...['complete 1 one', '> reply play one', '> true', timeOut, `> reply skip ${ANSWERS.musicUnanswered}`],
+    ...['send skip', '> event 3 skip A live', 'complete 2 two', '> reply unmute two'],
+    ...['complete 1 one', '> reply play one', timeOut, `> reply skip ${ANSWERS.musicUnanswered}`],
   ],
   'gives up on a queued unmute when it closes the gate ahead of it': [
     ...riding,
@@ -75,6 +75,6 @@ export const BRIDGE_SCENARIOS: Record<string, string[]> = {
   ],
   'answers leave after the ride has gone': [
     ...riding,
-    ...['send leave', '> gate', '> event 1 leave A live', 'noRide', 'complete 1 left', '> reply leave left', '> true'],
+    ...['send leave', '> gate', '> event 1 leave A live', 'noRide', 'complete 1 left', '> reply leave left'],
   ],
 };

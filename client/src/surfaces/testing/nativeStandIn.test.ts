@@ -18,7 +18,7 @@ test.each(Object.entries(BRIDGE_SCENARIOS))('the stand-in %s', (_name, script) =
     noRide: () => native.showPanel(null),
     send: (action, rideKey) => native.send(action, rideKey, (sentence) => note('reply', action, sentence)),
     waiting: (id) => note(native.isWaiting(Number(id))),
-    complete: (id, sentence) => note(native.complete(Number(id), sentence)),
+    complete: (id, sentence) => native.complete(Number(id), sentence),
     suspend: (durationMs) => (nowMs += Number(durationMs)),
     advance(durationMs) {
       nowMs += Number(durationMs);

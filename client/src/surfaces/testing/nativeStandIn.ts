@@ -14,9 +14,6 @@ interface Waiting extends SurfaceCommand {
 export class NativeStandIn implements NativeSurfaces {
   panel: Panel | null = null;
   readonly faces: WatchFace[] = [];
-  /** Carries an event to JavaScript. A test replaces it to stall that thread. */
-  deliver = (event: () => void): void => event();
-
   private readonly waiting = new Map<number, Waiting>();
   private listener: ((command: SurfaceCommand) => void) | undefined;
   private lastId = 0;
@@ -24,6 +21,8 @@ export class NativeStandIn implements NativeSurfaces {
   constructor(
     private readonly clock: Clock,
     private readonly closeGate: () => void,
+    /** Carries an event to JavaScript. */
+    private readonly deliver = (event: () => void): unknown => event(),
   ) {}
 
   addListener(_event: 'command', listener: (command: SurfaceCommand) => void): void {
@@ -59,10 +58,10 @@ export class NativeStandIn implements NativeSurfaces {
     return this.waiting.has(id);
   }
 
-  complete(id: number, sentence: string): boolean {
-    if (!this.isWaiting(id)) return false;
+  complete(id: number, sentence: string): void {
+    if (!this.isWaiting(id)) return;
     this.waiting.get(id)!.reply(sentence);
-    return this.waiting.delete(id);
+    this.waiting.delete(id);
   }
 
   private wrongRide(): string {
