@@ -34,6 +34,8 @@ export async function newPhonePage(browser: Browser, url: string, device: Device
   ];
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
+    // Animation drawn without a graphics card would take the processor from the sound.
+    reducedMotion: 'reduce',
     permissions: ['microphone'],
     storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     ...device.context,

@@ -14,14 +14,19 @@ export function writeWav(path: string, samples: Float32Array): void {
   writeFileSync(path, wav.toBuffer());
 }
 
+/** Tilts sound toward the treble. A browser's echo canceller turns the phase of the bass, which ears ignore. */
+export const emphasised = (sound: Float32Array): Float32Array => sound.map((sample, i) => sample - (sound[i - 1] ?? 0));
+
 /**
  * How like a looping microphone's `speech` the sound `heard` is: the median waveform correlation of its audible
  * quarter seconds, 0 if it has none. Each is placed by itself, since a busy machine shifts the delay as it plays.
  */
 export function likenessTo(speech: Float32Array, heard: Float32Array): number {
-  const loop = join(speech, speech.subarray(0, samplesIn(250)));
+  const loop = emphasised(join(speech, speech.subarray(0, samplesIn(250))));
   const audible = chunks(heard, samplesIn(250)).filter((piece) => levelDb(piece) > -45);
-  const likenesses = audible.map((piece) => findSound(piece, loop, speech.length).likeness).sort((a, b) => a - b);
+  const likenesses = audible
+    .map((piece) => findSound(emphasised(piece), loop, speech.length).likeness)
+    .sort((a, b) => a - b);
   return likenesses[likenesses.length >> 1] ?? 0;
 }
 
