@@ -4,15 +4,19 @@ import { AUDIO } from '@gcv/protocol';
 const PERIOD_MS = 500;
 /** Twenty seconds of talk. Silence teaches nothing about the network and erases nothing. */
 const KEPT_PERIODS = 40;
-/** A shorter history is read as if the rest had been calm, so that one early hiccup is not taken for a habit. */
-const MIN_PERIODS = 10;
-/** Lateness is a stall, and not worth buffering for, when it is this far beyond what one period in five sees. */
+/** The least delay of the last two seconds stands for the network when nothing holds it up. */
+const FLOOR_PERIODS = 4;
+/** Five seconds say what is usual now. A shorter history is read as if the rest had been calm. */
+const RECENT_PERIODS = 10;
+/** Lateness is a stall, and not worth buffering for, when it is this far beyond what one recent period in five sees. */
 const USUAL_SHARE = 0.8;
 const STALL_BEYOND_USUAL_MS = 150;
 /** The first milliseconds of buffer are cheap and later ones dear: 10 ms may leave 0.3% concealed, 60 ms 1.8%. */
 const CONCEALED_SHARE_PER_BUFFER_MS = 0.0003;
 const MAX_CONCEALED_SHARE = 0.018;
-const MAX_BUFFER_MS = 600;
+/** Waiting must never be what makes a frame too old to play. */
+const MAX_DELAY_MS = AUDIO.maxFrameAgeMs - AUDIO.frameMs;
+const MAX_BUFFER_MS = 800;
 
 /**
  * Chooses one rider's delay from capture to speaker: the least that recent frames needed, plus a buffer for their
@@ -22,22 +26,20 @@ export class DelayTarget {
   private readonly latenessesMs: number[] = [];
   private bufferMs = 0;
   private periodEndsAtMs = -Infinity;
-  private leastMs = Infinity;
-  private previousLeastMs = Infinity;
+  /** The least that each period needed, latest first. */
+  private readonly leastsMs: number[] = [];
+  private floorMs = Infinity;
   private mostMs = -Infinity;
 
   get delayMs(): number {
-    return this.floorMs + this.bufferMs;
-  }
-
-  private get floorMs(): number {
-    return Math.min(this.leastMs, this.previousLeastMs);
+    return Math.min(this.floorMs + this.bufferMs, MAX_DELAY_MS);
   }
 
   /** Notes the least delay at which a frame could have played. A look-back is late by no fault of the network. */
   observe(neededMs: number, isLookBack: boolean, nowMs: number): void {
     if (nowMs >= this.periodEndsAtMs) this.startPeriod(nowMs);
-    this.leastMs = Math.min(this.leastMs, neededMs);
+    this.leastsMs[0] = Math.min(this.leastsMs[0]!, neededMs);
+    this.floorMs = Math.min(this.floorMs, neededMs);
     if (!isLookBack) this.mostMs = Math.max(this.mostMs, neededMs);
   }
 
@@ -49,21 +51,21 @@ export class DelayTarget {
       this.bufferMs = bufferFor(this.latenessesMs);
     }
     this.periodEndsAtMs = nowMs + PERIOD_MS;
-    this.previousLeastMs = this.leastMs;
-    this.leastMs = Infinity;
+    if (this.leastsMs.unshift(Infinity) > FLOOR_PERIODS) this.leastsMs.pop();
+    this.floorMs = Math.min(...this.leastsMs);
     this.mostMs = -Infinity;
   }
 }
 
 /** The smallest buffer that would have left a tolerable share of the recent past concealed. */
 function bufferFor(latenessesMs: readonly number[]): number {
-  const periods = Math.max(latenessesMs.length, MIN_PERIODS);
-  const worstFirst = [...latenessesMs].sort((a, b) => b - a);
-  const usualMs = worstFirst[Math.round(periods * (1 - USUAL_SHARE))] ?? 0;
-  const jitter = worstFirst.filter((latenessMs) => latenessMs <= usualMs + STALL_BEYOND_USUAL_MS);
+  const periods = Math.max(latenessesMs.length, RECENT_PERIODS);
+  const recentWorstFirst = latenessesMs.slice(-RECENT_PERIODS).sort((a, b) => b - a);
+  const usualMs = recentWorstFirst[Math.round(RECENT_PERIODS * (1 - USUAL_SHARE))] ?? 0;
+  const jitter = latenessesMs.filter((latenessMs) => latenessMs <= usualMs + STALL_BEYOND_USUAL_MS);
   for (let bufferMs = 0; bufferMs < MAX_BUFFER_MS; bufferMs += AUDIO.blockMs) {
     let concealedMs = 0;
-    for (let i = 0; i < jitter.length && jitter[i]! > bufferMs; i++) concealedMs += jitter[i]! - bufferMs;
+    for (const latenessMs of jitter) concealedMs += Math.max(0, latenessMs - bufferMs);
     const toleratedShare = Math.min(bufferMs * CONCEALED_SHARE_PER_BUFFER_MS, MAX_CONCEALED_SHARE);
     if (concealedMs <= toleratedShare * periods * PERIOD_MS) return bufferMs;
   }

@@ -82,6 +82,8 @@ export class Playout {
       const excessBlocks = Math.round((playsAtMs - frame.capturedAtMs - this.target.delayMs) / AUDIO.blockMs);
       const excessSamples = excessBlocks * AUDIO.blockSamples + offset;
       const isQuiet = queue.isQuiet(frame);
+      // A gap before an utterance or in a pause hides no speech.
+      if (isQuiet || frame.position === 0) this.gapSamples = 0;
       if (playsAtMs - frame.capturedAtMs > AUDIO.maxFrameAgeMs) queue.dropFirst('stale');
       else if (isQuiet && excessSamples >= AUDIO.frameSamples) queue.dropFirst('quiet');
       else if (this.isBacklogged(excessSamples)) queue.dropFirst('backlog');
@@ -109,9 +111,7 @@ export class Playout {
     this.delayMs = playsAtMs - frame.capturedAtMs - start / SAMPLES_PER_MS;
 
     counts.playedFrames++;
-    if (!isQuiet && frame.position > 0) {
-      counts.concealedMs[frame.follows ? 'late' : 'missing'] += this.gapSamples / SAMPLES_PER_MS;
-    }
+    counts.concealedMs[frame.follows ? 'late' : 'missing'] += this.gapSamples / SAMPLES_PER_MS;
     // Everything played from here until the next frame, beyond this one's own length, is a gap.
     this.gapSamples = start - AUDIO.frameSamples;
     this.hasSkipped = false;
