@@ -13,7 +13,8 @@ export const emailSchema = z
   .regex(
     /^[^\s@,;:<>()[\]"\\]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u,
     'E-mail must look like name@example.com',
-  );
+  )
+  .meta({ example: 'name@example.com' });
 
 export const signInCodeSchema = z
   .string('Code is needed')

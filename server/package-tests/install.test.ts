@@ -1,0 +1,109 @@
+import { execFile } from 'node:child_process';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { findSound } from '../../bench/audio/correlation';
+import { approve, askToJoin, readWav, samplesIn, startRide, tile } from '../../e2e/harness';
+import { openApp } from '../../e2e/harness/browserRider';
+import { fakeMicrophone, launchChromium } from '../../e2e/harness/chromium';
+import { name, version } from '../../package.json';
+import { speechWav } from '../../scripts/speechFixture';
+import { apiCaller, runCommand } from '../testing';
+
+const INSTALL_MS = 1_200_000;
+const checkout = fileURLToPath(new URL('../..', import.meta.url));
+const folder = mkdtempSync(join(tmpdir(), 'package-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const run = async (cwd, command, ...args) => (await promisify(execFile)(command, args, { cwd })).stdout.trim();
+
+function newFolder(child) {
+  mkdirSync(join(folder, child));
+  return join(folder, child);
+}
+
+/** Installs, and gives the folders of the command and of all that came with it. */
+const INSTALLS = {
+  async 'the packed tarball, installed in a project'() {
+    const project = newFolder('project');
+    writeFileSync(join(project, 'package.json'), '{}');
+    await run(checkout, 'npm', 'pack', '--pack-destination', folder);
+    await run(project, 'npm', 'install', `../${name}-${version}.tgz`);
+    return { binDir: join(project, 'node_modules', '.bin'), installDir: project };
+  },
+
+  async 'a git URL, installed globally'() {
+    // A repository of the working tree, so that what is not yet committed is tested too.
+    const repository = newFolder('repository');
+    const files = await run(checkout, 'git', 'ls-files', '-z', '--cached', '--others', '--exclude-standard');
+    for (const file of files.split('\0').filter((each) => each && existsSync(join(checkout, each)))) {
+      cpSync(join(checkout, file), join(repository, file));
+    }
+    await run(repository, 'git', 'init');
+    await run(repository, 'git', 'add', '.');
+    await run(repository, 'git', '-c', 'user.name=test', '-c', 'user.email=test@example.com', 'commit', '-qm', 'Test');
+
+    const prefix = newFolder('global');
+    await run(folder, 'npm', 'install', '--global', '--prefix', prefix, `git+${pathToFileURL(repository)}`);
+    return { binDir: join(prefix, 'bin'), installDir: prefix };
+  },
+};
+
+async function riderOn(server, displayName, microphoneWav) {
+  const [url, token] = [await server.ready(), await server.signIn(`${displayName.toLowerCase()}@example.com`)];
+  await apiCaller(url, token)('updateProfile', { displayName });
+  await apiCaller(url, token)('purchase', { planId: 'individual_month', receipt: 'local' });
+  const browser = await launchChromium({ args: fakeMicrophone(microphoneWav) });
+  onTestFinished(() => browser.close());
+  return { speech: readWav(microphoneWav), ...(await openApp(browser, url, { token })) };
+}
+
+describe.each(Object.entries(INSTALLS))('%s', (_, install) => {
+  let command, installDir;
+  beforeAll(async () => {
+    const installed = await install();
+    [command, installDir] = [join(installed.binDir, name), installed.installDir];
+  }, INSTALL_MS);
+
+  it('gives a command with --version and --help', async () => {
+    expect(await run(folder, command, '--version')).toBe(version);
+    expect(await run(folder, command, '--help')).toContain(`Usage: ${name}`);
+  });
+
+  it('brings no phone toolchain', () => {
+    const packages = readdirSync(installDir, { recursive: true }).flatMap(
+      (path) => /.*node_modules\/(.+)\/package\.json$/.exec(path)?.[1] ?? [],
+    );
+    expect(packages).toContain('express');
+    expect(packages.filter((each) => /^@?(expo\b|react|metro|typescript|tsx|esbuild)/.test(each))).toEqual([]);
+  });
+
+  it('lets two riders talk', async () => {
+    const server = runCommand(installDir, {}, [command]);
+    onTestFinished(() => server.stop());
+    expect((await fetch(`${await server.ready()}/api-docs/swagger-ui.css`)).status).toBe(200);
+    const sam = await riderOn(server, 'Sam', speechWav());
+    const ana = await riderOn(server, 'Ana', speechWav('Slowing down for the roundabout, mind the gravel', 'en-gb'));
+
+    await startRide(sam.page, 'Sunday Loop');
+    await askToJoin(ana.page, 'Sunday Loop');
+    await approve(sam.page, 'Ana');
+    await tile(ana.page, 'Sam', 'speaking').waitFor();
+    await tile(sam.page, 'Ana', 'speaking').waitFor();
+
+    for (const [listener, talker] of [
+      [ana, sam],
+      [sam, ana],
+    ]) {
+      const likenessHeard = async () => {
+        const heard = (await listener.listen(1000)).subarray(-samplesIn(500));
+        return findSound(heard, talker.speech).likeness;
+      };
+      await expect.poll(likenessHeard, { timeout: 30_000 }).toBeGreaterThan(0.6);
+    }
+    expect([...sam.pageErrors, ...ana.pageErrors]).toEqual([]);
+  });
+});
