@@ -4,9 +4,11 @@ import { execFileSync, execSync } from 'node:child_process';
 import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-const { npm_package_resolved, npm_package_name = '', npm_config_global, npm_config_dry_run, ...env } = process.env;
+const { npm_package_resolved, npm_package_name = '', npm_config_global, ...inherited } = process.env;
+// The build is real and local, whatever options the outer npm was given.
+const env = { ...inherited, npm_config_dry_run: 'false' };
 // The second variable marks the install that npm runs inside a git clone, just before it packs that clone.
-const isPacking = npm_package_resolved && !env._PACOTE_NO_PREPARE_;
+const isPacking = npm_package_resolved && !inherited._PACOTE_NO_PREPARE_;
 
 /**
  * With `--global`, that inner install wrongly links the clone into the global folder. npm would unpack through the
