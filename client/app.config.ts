@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],

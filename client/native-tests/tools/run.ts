@@ -8,14 +8,16 @@ export interface RunOptions {
   cwd?: string;
   /** Added to this process's environment. */
   env?: Record<string, string | undefined>;
+  /** In milliseconds. */
+  timeout?: number;
 }
 
 /** Resolves with what a program wrote to stdout. Rejects, with all that it wrote, unless it exits with 0. */
-export function run(command: string, args: string[], { cwd = REPOSITORY_DIR, env }: RunOptions = {}): Promise<string> {
+export function run(command: string, args: string[], { env, ...rest }: RunOptions = {}): Promise<string> {
   return new Promise((done, fail) => {
-    const options = { cwd, env: { ...process.env, ...env }, maxBuffer: 256 * 1024 * 1024 };
+    const options = { cwd: REPOSITORY_DIR, ...rest, env: { ...process.env, ...env }, maxBuffer: 256 * 1024 * 1024 };
     execFile(command, args, options, (error, stdout) =>
-      error ? fail(new Error(`${error.message}\n${stdout.slice(-8000)}`)) : done(stdout),
+      error ? fail(new Error(`${error.message}\n${stdout.slice(-4000)}`)) : done(stdout),
     );
   });
 }

@@ -1,0 +1,39 @@
+import { mkdtempSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, test } from 'vitest';
+import { MODULE_DIR, compileModule, link } from '../host/build';
+import { javaHome, kotlin, kotlinc } from '../tools/kotlin';
+import { runSwiftProgram, swiftc } from '../tools/swift';
+
+const folder = mkdtempSync(join(tmpdir(), 'ride-audio-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+test("the Swift that needs no SDK compiles against the module's C header, and runs", async () => {
+  const sources = ['HostClock', 'RideAudioGate'].map((name) => join(MODULE_DIR, `ios/${name}.swift`));
+  const header = ['-import-objc-header', join(MODULE_DIR, 'cpp/ride_audio.h')];
+  const program = join(folder, 'swift-test');
+  const main = join(import.meta.dirname, 'main.swift');
+  await swiftc(['-warnings-as-errors', ...header, ...sources, main, '-o', program]);
+  expect(await runSwiftProgram(program)).toBe('mutes 1\nahead 10.0\nbehind -20.0\n');
+});
+
+test('the Kotlin that needs no SDK compiles, and runs against the real JNI library', async () => {
+  const jni = join(await javaHome(), 'include');
+  const includes = [jni, join(jni, process.platform)].flatMap((include) => ['-isystem', include]);
+  const objects = await compileModule('none', [join(MODULE_DIR, 'android/src/main/cpp/ride_audio_jni.cpp')], includes);
+  symlinkSync(await link(objects, 'libride_audio.so', ['-shared']), join(folder, 'libride_audio.so'));
+
+  const sources = ['BlockSchedule', 'NativeSound', 'NoDelaySocketFactory', 'RideAudioGate'].map((name) =>
+    join(MODULE_DIR, `android/src/main/java/expo/modules/rideaudio/${name}.kt`),
+  );
+  const classes = join(folder, 'classes');
+  await kotlinc(['-Werror', ...sources, join(import.meta.dirname, 'PortableTest.kt'), '-d', classes]);
+  const output = await kotlin([
+    `-Djava.library.path=${folder}`,
+    '-cp',
+    classes,
+    'expo.modules.rideaudio.PortableTestKt',
+  ]);
+  expect(output.trim().split('\n')).toHaveLength(5);
+}, 600_000);

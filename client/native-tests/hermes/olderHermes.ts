@@ -1,0 +1,7 @@
+// The only Hermes VM on npm is 0.12. React Native's own has these built in.
+
+Array.prototype.at ??= function (this: unknown[], index: number) {
+  return this[index < 0 ? this.length + index : index];
+};
+
+export {};

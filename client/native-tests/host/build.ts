@@ -1,0 +1,124 @@
+import { copyFileSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { ensureDebianPackages } from '../../../scripts/tools';
+import { cached, contentHash } from '../tools/cache';
+import { CLIENT_DIR, REPOSITORY_DIR, run } from '../tools/run';
+
+export type Sanitizer = 'none' | 'address' | 'thread';
+
+export const MODULE_DIR = join(CLIENT_DIR, 'modules/ride-audio');
+const CPP_DIR = join(MODULE_DIR, 'cpp');
+const NITRO_DIR = join(REPOSITORY_DIR, 'node_modules/react-native-nitro-modules/cpp/core');
+const JSI_DIR = join(REPOSITORY_DIR, 'node_modules/react-native/ReactCommon/jsi');
+const JSC_DIR = join(REPOSITORY_DIR, 'node_modules/@react-native-community/javascriptcore/common');
+const JSC_HEADERS = '/usr/include/webkitgtk-4.1';
+
+export const STRICT = ['-Wall', '-Wextra', '-Werror'];
+const SANITIZER_FLAGS = {
+  none: [],
+  // JavaScriptCore shares templates with us but has no type information, which the `vptr` check needs.
+  address: [
+    '-g1',
+    '-fsanitize=address,undefined,float-cast-overflow',
+    '-fno-sanitize=vptr',
+    '-fno-sanitize-recover=all',
+  ],
+  thread: ['-g1', '-fsanitize=thread'],
+};
+
+const filesIn = (folder: string, pattern: RegExp) =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((file) => pattern.test(file))
+    .sort()
+    .map((file) => join(folder, file));
+
+/** An object file, compiled again only when its source, its flags or one of `headers` changes. */
+async function compile(source: string, flags: string[], headers: string[] = []): Promise<string> {
+  const language = source.endsWith('.c') ? ['gcc'] : ['g++', '-std=c++20'];
+  const portable = flags.map((flag) => flag.replaceAll(REPOSITORY_DIR, ''));
+  const folder = await cached(`object-${basename(source)}-${contentHash([source, ...headers], portable)}`, (into) =>
+    run(language[0]!, [...language.slice(1), '-fPIC', ...flags, '-c', source, '-o', join(into, 'object.o')]),
+  );
+  return join(folder, 'object.o');
+}
+
+/** Nitro's headers in the one flat folder that CocoaPods and Gradle make, and its sources as one file. */
+function gatherNitro(): Promise<string> {
+  const files = filesIn(NITRO_DIR, /\.[hc]pp$/);
+  return cached(`nitro-${contentHash(files)}`, async (into) => {
+    mkdirSync(join(into, 'NitroModules'));
+    for (const file of files) copyFileSync(file, join(into, 'NitroModules', basename(file)));
+    const sources = files.filter((file) => file.endsWith('.cpp')).map((file) => `"NitroModules/${basename(file)}"`);
+    writeFileSync(
+      join(into, 'nitro.cpp'),
+      ['<unordered_map>', ...sources].map((name) => `#include ${name}\n`).join(''),
+    );
+  });
+}
+
+let generated: Promise<unknown> | undefined;
+
+/** The module, with Nitro and JSI, as object files. `extraSources` are held to the same warnings as the module. */
+export async function compileModule(sanitizer: Sanitizer, extraSources: string[], extraFlags: string[] = []) {
+  ensureDebianPackages({ 'g++': 'g++' });
+  // The same command as in the podspec and the Gradle file.
+  await (generated ??= run('node', ['--import', 'tsx', 'scripts/generateDsp.ts'], { cwd: MODULE_DIR }));
+  const nitro = await gatherNitro();
+  const sanitize = SANITIZER_FLAGS[sanitizer];
+  const common = ['-O1', '-DNDEBUG', ...sanitize, '-isystem', nitro, '-isystem', JSI_DIR];
+  const libraryHeaders = [...filesIn(JSI_DIR, /\.h$/), ...filesIn(nitro, /\.[hc]pp$/)];
+  const ourHeaders = [...filesIn(CPP_DIR, /\.h(pp)?$/), ...libraryHeaders];
+  const runtimeHeaders = [join(CPP_DIR, 'wasm_runtime.h')];
+  // Only JavaScript's thread runs the generated code, and it is slow to instrument, so it gets the address checks alone.
+  const generatedFlags = sanitizer === 'address' ? ['-O1', '-fsanitize=address'] : ['-O2'];
+  return Promise.all([
+    ...filesIn(join(CPP_DIR, 'generated'), /\.c$/).map((file) =>
+      compile(file, [...generatedFlags, '-ffp-contract=off'], runtimeHeaders),
+    ),
+    compile(join(CPP_DIR, 'wasm_runtime.c'), [...common, ...STRICT], ourHeaders),
+    compile(join(CPP_DIR, 'ride_audio.cpp'), [...common, ...STRICT, '-Wconversion', '-Wshadow'], ourHeaders),
+    compile(join(nitro, 'nitro.cpp'), common, libraryHeaders),
+    compile(join(JSI_DIR, 'jsi/jsi.cpp'), common, libraryHeaders),
+    ...extraSources.map((file) =>
+      compile(
+        file,
+        [...common, ...STRICT, '-I', CPP_DIR, ...extraFlags],
+        [...ourHeaders, ...filesIn(import.meta.dirname, /\.hpp$/)],
+      ),
+    ),
+  ]);
+}
+
+export async function link(objects: string[], name: string, flags: string[]): Promise<string> {
+  const folder = await cached(`linked-${name}-${contentHash([], [...objects, ...flags])}`, (into) =>
+    run('g++', [...objects, ...flags, '-pthread', '-o', join(into, name)]),
+  );
+  return join(folder, name);
+}
+
+/** The program of `host.cpp`. */
+export async function buildHost(sanitizer: Sanitizer): Promise<string> {
+  ensureDebianPackages({ [`${JSC_HEADERS}/JavaScriptCore/JavaScript.h`]: 'libjavascriptcoregtk-4.1-dev' });
+  const jscFlags = ['-isystem', JSC_DIR, '-isystem', JSC_HEADERS];
+  const [objects, jscRuntime] = await Promise.all([
+    compileModule(sanitizer, [join(import.meta.dirname, 'host.cpp')], jscFlags),
+    compile(
+      join(JSC_DIR, 'JSCRuntime.cpp'),
+      ['-O1', '-DNDEBUG', '-isystem', JSI_DIR, ...jscFlags],
+      filesIn(JSI_DIR, /\.h$/),
+    ),
+  ]);
+  const watched = '-Wl,--wrap=pthread_mutex_lock,--wrap=_Znwm,--wrap=malloc';
+  return link([...objects, jscRuntime], 'host', [...SANITIZER_FLAGS[sanitizer], watched, '-ljavascriptcoregtk-4.1']);
+}
+
+/** The program of `timeline.cpp`. */
+export async function buildTimeline(): Promise<string> {
+  const flags = ['-O1', ...SANITIZER_FLAGS.address];
+  const source = join(import.meta.dirname, 'timeline.cpp');
+  return link(
+    [await compile(source, [...flags, ...STRICT, '-I', CPP_DIR], filesIn(CPP_DIR, /\.hpp$/))],
+    'timeline',
+    flags,
+  );
+}

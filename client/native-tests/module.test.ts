@@ -1,0 +1,127 @@
+import { loadWasmDsp } from '@gcv/adapters/wasmDsp';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { loadSound } from '../../bench/audio/corpus';
+import { speechWav } from '../../scripts/speechFixture';
+import { buildHost, buildTimeline } from './host/build';
+import { dspTrace } from './host/dspTrace';
+import { runInHost } from './host/runInHost';
+import { run } from './tools/run';
+
+const SANITIZERS = ['none', 'address', 'thread'] as const;
+const speech = Array.from(loadSound(speechWav()), (sample) => Math.round(sample * 32768));
+
+beforeAll(() => Promise.all(SANITIZERS.map(buildHost)));
+
+/** The pitch, from the first and last upward zero crossings, and all that is left once that tone is taken away. */
+function measureTone(part: number[]) {
+  const samples = part.slice(1000, -1000);
+  const crossings = samples.flatMap((sample, index) => {
+    const next = samples[index + 1] ?? 0;
+    return sample < 0 && next > 0 ? [index + sample / (sample - next)] : [];
+  });
+  const period = (crossings.at(-1)! - crossings[0]!) / (crossings.length - 1);
+  const errors = samples.map(
+    (sample, index) => sample - 0.5 * Math.sin((2 * Math.PI * (index - crossings[0]!)) / period),
+  );
+  return { pitchHz: 48_000 / period, worstError: Math.max(...errors.map(Math.abs)) };
+}
+
+describe.each(SANITIZERS)('the C++ module, called from JavaScript (sanitizer: %s)', (sanitizer) => {
+  const scenario = (name: string, input?: unknown) => runInHost(sanitizer, name, input);
+
+  test('gives the same bits as Node for speech, lost packets and random packets', async () => {
+    const pcm = speech.slice(0, 96_000);
+    const expected = dspTrace(await loadWasmDsp(), pcm);
+    expect(Math.max(...expected.denoised.map(({ voice }) => voice))).toBeGreaterThan(0.9);
+    expect(new Set(expected.randomPackets.map(({ decoded }) => decoded))).toEqual(new Set([true, false]));
+    expect(await scenario('dsp', pcm)).toEqual(expected);
+  });
+
+  test('refuses bad arguments, and works on afterwards', async () => {
+    expect(await scenario('badArguments')).toEqual({
+      accepted: [],
+      playedInRange: true,
+      stillDecodes: true,
+      refusesWhenFull: true,
+    });
+  });
+
+  test('passes only sound that was captured wholly while the gate was open', async () => {
+    expect(await scenario('gate')).toEqual({
+      passes: {
+        beforeFirstOpening: false,
+        open: true,
+        openedTwice: true,
+        queuedWhenMuted: false,
+        capturedMutedAndReadOpen: false,
+        capturedMutedAndDeliveredOpen: false,
+        queuedWhenSystemMuted: false,
+        reopenedAfterHearingOfIt: true,
+        reopenedBeforeHearingOfIt: false,
+        reopenedAtLast: true,
+      },
+      mutedEvents: 2,
+      stampedLate: false,
+      blocksLeftFromBeforeStart: 0,
+    });
+  });
+
+  test.each([48_000, 16_000])(
+    'leaks nothing muted from a card at %i Hz, whose threads never lock or allocate',
+    async (rateHz) => {
+      const result = await scenario('soundCard', rateHz);
+      expect(result).toMatchObject({ playedOutOfOrder: 0, audioThreadFaults: 0, faultsAreCounted: true });
+      expect(result.playedSamples).toBeGreaterThan(4800);
+      expect(result.loudest).toBeCloseTo(0.1, 1);
+    },
+  );
+
+  test.each([
+    { toneHz: 440, ratesHz: [48_000, 16_000, 48_000] },
+    { toneHz: 2900, ratesHz: [8000, 24_000, 44_100, 96_000, 32_000] },
+  ])('keeps the pitch of $toneHz Hz while the microphone switches between $ratesHz Hz', async (input) => {
+    const parts: number[][] = await scenario('rates', input);
+    expect(parts).toHaveLength(input.ratesHz.length);
+    for (const part of parts) {
+      const { pitchHz, worstError } = measureTone(part);
+      expect(Math.abs(pitchHz / input.toneHz - 1)).toBeLessThan(0.0001);
+      expect(worstError).toBeLessThan(0.005);
+      expect(Math.abs(part.length - 24_000)).toBeLessThanOrEqual(480);
+    }
+  });
+});
+
+test('a session talks, drops out, returns, is muted natively and hears, with no JavaScript timer at all', async () => {
+  expect(await runInHost('none', 'lockedRide', speech)).toEqual({
+    hasJavaScriptTimers: false,
+    phoneShowsMuted: true,
+    friendHeardAfterMute: false,
+    phoneHeardFriend: true,
+  });
+});
+
+describe('the playout timeline', () => {
+  const play = async (pullSamples: number, stallMs: number, stallEveryMs: number) =>
+    JSON.parse(await run(await buildTimeline(), [pullSamples, stallMs, stallEveryMs].map(String)));
+
+  test.each([128, 480, 1024, 4096])(
+    'plays each block when it said it would, in pulls of %i samples',
+    async (samples) => {
+      const result = await play(samples, 0, 1000);
+      expect(result).toMatchObject({ gaps: 0, wantedWhenStopped: 0, playedStale: 0 });
+      expect(result.worstErrorMs).toBeLessThan(0.01);
+      expect(result.aheadMs).toBeLessThan(40 + (2 * samples) / 48);
+    },
+  );
+
+  test('rides out a 20 ms stall of JavaScript', async () => {
+    expect((await play(480, 20, 1000)).gaps).toBe(0);
+  });
+
+  test('keeps more in hand when JavaScript stalls often, and gives it back afterwards', async () => {
+    expect((await play(480, 80, 500)).gaps).toBeLessThan(12);
+    const once = await play(480, 200, 35_000);
+    expect(once.gaps).toBe(1);
+    expect(once.aheadMs).toBeLessThan(50);
+  });
+});
