@@ -1,12 +1,25 @@
 import type { Outcome, RideSession, Snapshot } from '@gcv/engine';
-import type { rideSurfaces, SurfaceCommand } from '../../modules/ride-surfaces';
-import { ACTIONS } from './actions';
+import { type Action, ACTIONS } from './actions';
 import { type Answer, ANSWERS } from './answers';
 import { panelOf, watchFaceOf } from './display';
 
-export type NativeSurfaces = Pick<typeof rideSurfaces, 'isWaiting' | 'complete' | 'showPanel' | 'showWatchFace'> & {
+export interface SurfaceCommand {
+  id: number;
+  action: Action;
+  /** The ride that native code knew of when the rider asked. */
+  rideKey: string;
+  /** Whether the rider was muted then, which is before native code closed the gate for this command. */
+  wasMuted: boolean;
+}
+
+/** modules/ride-surfaces, without the Expo types that would follow this file into Node. */
+export interface NativeSurfaces {
   addListener(event: 'command', listener: (command: SurfaceCommand) => void): unknown;
-};
+  isWaiting(id: number): boolean;
+  complete(id: number, sentence: string): void;
+  showPanel(json: string | null): void;
+  showWatchFace?(json: string): void;
+}
 
 const MUTE_STATES: Outcome[] = ['muted', 'alreadyMuted', 'unmuted', 'alreadyUnmuted'];
 

@@ -1,9 +1,8 @@
 import type { Clock } from '@gcv/engine';
-import type { SurfaceCommand } from '../../../modules/ride-surfaces';
 import { type Action, ACTIONS, ANSWER_WITHIN_MS } from '../actions';
 import { ANSWERS } from '../answers';
 import type { Panel, WatchFace } from '../display';
-import type { NativeSurfaces } from '../nativeSurfaces';
+import type { NativeSurfaces, SurfaceCommand } from '../nativeSurfaces';
 
 interface Waiting extends SurfaceCommand {
   deadlineMs: number;
