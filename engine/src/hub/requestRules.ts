@@ -55,7 +55,9 @@ export function ask(
     createdAtMs: nowMs,
     closedAtMs: null,
   };
-  return { ...ride, requests: [...ride.requests, request] };
+  // Only denials count against an asker, so asking and cancelling over and over does not grow the ride.
+  const kept = ride.requests.filter((each) => each.userId !== userId || each.state === 'denied');
+  return { ...ride, requests: [...kept, request] };
 }
 
 export function answer(

@@ -58,6 +58,15 @@ describe('requests', () => {
     expect(pack.record).toBe(approved);
   });
 
+  it('do not pile up when one rider asks and cancels again and again', () => {
+    const pack = ride();
+    for (let round = 0; round < 5; round++) {
+      pack.ask('ana');
+      pack.act({ type: 'leave', userId: 'ana' });
+    }
+    expect(pack.record.requests).toMatchObject([{ id: 'r4', state: 'cancelled' }]);
+  });
+
   it('expire at 120 s, even if no timer ran', () => {
     const pack = ride();
     pack.ask('ana');
