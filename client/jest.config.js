@@ -8,7 +8,7 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
+    rootDir: dirname(require.resolve('./package.json')),
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/testing/setUpJest.ts'],
     moduleNameMapper: {

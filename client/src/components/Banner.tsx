@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { TONE_TINTS, type TintedTone } from '../theme/tones';
+import { BAR_TEXT_SCALE } from '../theme/typography';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,10 +28,14 @@ export function Banner({ tone, title, hint, icon, action, onClose }: BannerConte
         <View role="alert" className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2">
           {icon && <Icon icon={icon} tone={tone} />}
           <View className="flex-1">
-            <Text variant="strong" tone={tone}>
+            <Text variant="strong" tone={tone} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
               {title}
             </Text>
-            {hint && <Text variant="detail">{hint}</Text>}
+            {hint && (
+              <Text variant="detail" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+                {hint}
+              </Text>
+            )}
           </View>
         </View>
         {onClose && <IconButton label="Dismiss" icon={X} onPress={onClose} />}

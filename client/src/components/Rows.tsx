@@ -2,11 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '../theme/tones';
+import { useType } from '../theme/typography';
 import { onSpaceKey } from '../utils/keyboard';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const ROW = 'min-h-14 flex-row items-center gap-3 bg-surface px-4 py-3';
+const ROW = 'min-h-14 flex-row flex-wrap items-center gap-3 bg-surface px-4 py-3';
+const WORDS_MIN_EM = 6.5;
 
 interface Words {
   title: string;
@@ -15,8 +17,10 @@ interface Words {
 }
 
 function RowWords({ title, hint, tone = 'ink' }: Words) {
+  // With large text, the row's control drops below the words instead of breaking them.
+  const flexBasis = useType('strong').fontSize * WORDS_MIN_EM;
   return (
-    <View className="flex-1">
+    <View className="shrink grow" style={{ flexBasis }}>
       <Text variant="strong" tone={tone}>
         {title}
       </Text>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { clearNotice, useNoticeStore } from '../store/noticeStore';
+import { BAR_TEXT_SCALE } from '../theme/typography';
 import { goBack } from '../utils/navigation';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
@@ -37,11 +38,11 @@ export function Screen({ title, subtitle, exit, actions, scrolls = true, footer,
           <View className={`min-h-16 flex-row items-center pr-1 ${COLUMN} ${exit ? '' : 'pl-4'}`}>
             {exit && <IconButton {...EXITS[exit]} onPress={goBack} />}
             <View className="flex-1 py-1">
-              <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {title}
               </Text>
               {subtitle && (
-                <Text variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                <Text variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                   {subtitle}
                 </Text>
               )}

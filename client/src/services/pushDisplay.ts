@@ -1,14 +1,14 @@
 import type { PushMessage } from '@gcv/engine';
 import * as Notifications from 'expo-notifications';
 
-const CHANNEL_ID = 'requests';
+const CHANNEL_ID = 'ride-alerts';
 
 /** Silent, because the ride plays its own cue. With no handler set, the system shows none over the open app. */
 export const pushDisplay = {
   async askPermission(): Promise<boolean> {
     // Android asks only once a channel exists. iOS has no channels and ignores this.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Join requests',
+      name: 'Ride alerts',
       importance: Notifications.AndroidImportance.HIGH,
       sound: null,
       enableVibrate: false,

@@ -1,7 +1,10 @@
 import { useTextScale } from './useTextScale';
 
 /** Text follows the system's size up to double. Text that is already large grows less, as the system's own does. */
-export const MAX_TEXT_SCALE = 2;
+const MAX_TEXT_SCALE = 2;
+
+/** For bars and controls that do not scroll, and must leave room for what does. */
+export const BAR_TEXT_SCALE = 1.3;
 
 const TYPE = {
   brand: { size: 36, line: 40, weight: '800', maxScale: 1.15 },

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useAccountStore } from '../../store/accountStore';
 import { PlanPicker } from './components/PlanPicker';
 import { StoreRows } from './components/StoreRows';
-import { entitlementWords } from './entitlementWords';
+import { entitlementWords, paysForFamily } from './entitlementWords';
 
 export function SubscriptionScreen() {
   const entitlement = useAccountStore((state) => state.account?.entitlement);
@@ -19,6 +19,7 @@ export function SubscriptionScreen() {
       <Text role="heading" aria-level={2} variant="heading" className="mt-2">
         Change plan
       </Text>
+      {paysForFamily(entitlement) && <Text tone="muted">An individual plan would stop covering your family.</Text>}
       <PlanPicker current={paidPlan} />
     </Screen>
   );

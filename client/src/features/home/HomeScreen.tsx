@@ -19,6 +19,8 @@ export function HomeScreen() {
   const inRide = useRide(isInRide);
   return (
     <Screen
+      // Starts from the top again, where the banner is.
+      key={String(inRide)}
       title={name ? `Hi, ${name}` : 'Home'}
       actions={<IconButton label="Settings" icon={Settings} onPress={() => goTo('/settings')} />}
     >

@@ -28,7 +28,7 @@ export function WaitingScreen() {
       <Empty
         icon={Hourglass}
         title="Waiting for host"
-        hint="You can put the phone away. Unless you mute, you go live as soon as you are let in."
+        hint="You can put the phone away. You go live when you are let in, unless you mute."
       />
     </Screen>
   );

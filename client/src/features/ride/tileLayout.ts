@@ -27,6 +27,6 @@ export function layOutTiles(count: number, area: { width: number; height: number
   const { width, height, room } = grids.reduce((best, grid) => (grid.room > best.room ? grid : best));
 
   // The rest of the room is for the speaking ring.
-  const avatar = Math.round(Math.min(MAX_AVATAR, Math.max(MIN_AVATAR * textScale, room * 0.68)));
+  const avatar = Math.round(Math.min(MAX_AVATAR, Math.max(MIN_AVATAR * textScale, room * 0.63)));
   return { width, height: Math.max(height, avatar + textHeight), avatar };
 }

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { headphonesQuestion } from '../../services/headphones';
 import { useAccountStore } from '../../store/accountStore';
 import { setSetting, setWearsHeadphones, useSettingsStore } from '../../store/settingsStore';
-import { ASSISTANT_PHRASES } from '../../surfaces/phrases';
+import { ANDROID_PHRASES, ASSISTANT_PHRASES } from '../../surfaces/phrases';
 import { goTo } from '../../utils/navigation';
 import { AccountExits } from '../account/components/AccountExits';
 import { entitlementWords, paysForFamily } from '../billing/entitlementWords';
@@ -19,11 +19,10 @@ const TOGGLES: { name: keyof Settings; title: string; hint: string }[] = [
   { name: 'sounds', title: 'Sounds', hint: 'A tone for each of those' },
 ];
 
-const ASSISTANT_HEADING = Platform.select({
-  ios: 'Say to Siri',
-  android: 'Say to Google Assistant',
-  default: 'Say to your phone’s assistant',
-});
+const ASSISTANT =
+  Platform.OS === 'android'
+    ? { heading: 'Say to Google Assistant', actions: ANDROID_PHRASES }
+    : { heading: Platform.OS === 'ios' ? 'Say to Siri' : 'Say to Siri on an iPhone', actions: ASSISTANT_PHRASES };
 
 export function SettingsScreen() {
   const { settings, wearsHeadphones } = useSettingsStore();
@@ -43,8 +42,8 @@ export function SettingsScreen() {
           />
         )}
       </Section>
-      <Section title={ASSISTANT_HEADING}>
-        {ASSISTANT_PHRASES.map(({ action, phrases: [shortest, another] }) => (
+      <Section title={ASSISTANT.heading}>
+        {ASSISTANT.actions.map(({ action, phrases: [shortest, another] }) => (
           <Row key={action} title={`“${shortest}”`} hint={`or “${another}”`} />
         ))}
       </Section>

@@ -1,5 +1,6 @@
-import { Stack, router } from 'expo-router';
+import { Stack, router, useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { push } from '../../services/push';
 import { useAccountStore } from '../../store/accountStore';
@@ -15,6 +16,13 @@ export function Routes() {
   const reducedMotion = useReducedMotion();
   const rising = { animation: reducedMotion ? 'fade' : 'slide_from_bottom' } as const;
   const admitted = stage === 'admitted';
+
+  // The router does not notice a stack that mounts late, as this one does. Until told, it leaves a browser with the
+  // address that was asked for, and with a first history entry that restarts the app on Back.
+  const navigation = useNavigationContainerRef();
+  useEffect(() => {
+    if (Platform.OS === 'web' && navigation.isReady()) navigation.resetRoot(navigation.getRootState());
+  }, [navigation]);
 
   useEffect(() => {
     if (!admitted) return;

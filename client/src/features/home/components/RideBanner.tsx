@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { isInRide, useRide } from '../../../store/rideStore';
-import { statusOf } from '../../ride/rideStatus';
+import { statusOf } from '../../../surfaces/display';
 import { countOf } from '../../../utils/format';
 import { goTo } from '../../../utils/navigation';
 import { useRideEntry } from '../../ride/hooks/useRideEntry';

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { Tone } from '../../../theme/tones';
-
-export const CONTROL_TEXT_SCALE = 1.3;
+import { BAR_TEXT_SCALE } from '../../../theme/typography';
 
 /** Lies over the foot of a ride control without being part of it, so that the control's name stays one word. */
-export function ControlCaption({ text, tone }: { text: string | undefined; tone: Tone }) {
+export function ControlCaption({ text, tone }: { text: string; tone: Tone }) {
   return (
     <View className="pointer-events-none absolute inset-x-1 bottom-2.5">
       <Text
@@ -13,7 +12,7 @@ export function ControlCaption({ text, tone }: { text: string | undefined; tone:
         variant="label"
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className="text-center"
       >
         {text}

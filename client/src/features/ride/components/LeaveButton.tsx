@@ -7,17 +7,19 @@ import { Confirm } from '../../../components/Confirm';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { BAR_TEXT_SCALE } from '../../../theme/typography';
 import { usePalette } from '../../../theme/usePalette';
 import { runCommand } from '../runCommand';
-import { CONTROL_TEXT_SCALE, ControlCaption } from './ControlCaption';
+import { ControlCaption } from './ControlCaption';
 
 // The fill tells the time left, so it is kept with reduced motion.
 const FILLING = { duration: RIDE.holdToLeaveMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
 
 const leave = () => runCommand({ type: 'leave' });
 
-/** In a browser, a click that no pointer made comes from a keyboard or a screen reader. */
-const isPointerless = ({ nativeEvent }: GestureResponderEvent) => 'detail' in nativeEvent && nativeEvent.detail === 0;
+/** A press from a keyboard or a screen reader has no place on a phone, and no click count in a browser. */
+const isPointerless = ({ nativeEvent }: GestureResponderEvent) =>
+  !('pageX' in nativeEvent) || ('detail' in nativeEvent && nativeEvent.detail === 0);
 
 /** Needs a hold, so that a glove cannot leave by accident. Those who cannot hold it get a question instead. */
 export function LeaveButton() {
@@ -53,7 +55,7 @@ export function LeaveButton() {
           style={[{ position: 'absolute', bottom: 0, width: '100%', backgroundColor: usePalette().dangerTint }, fill]}
         />
         <Icon icon={LogOut} tone="danger" />
-        <Text variant="strong" tone="danger" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+        <Text variant="strong" tone="danger" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           Leave
         </Text>
       </Pressable>

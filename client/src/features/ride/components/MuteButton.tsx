@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useRide } from '../../../store/rideStore';
-import { statusOf } from '../rideStatus';
+import { statusOf } from '../../../surfaces/display';
 import { runCommand } from '../runCommand';
 import { ControlCaption } from './ControlCaption';
 

@@ -11,8 +11,8 @@ import { Sheet } from '../../../components/Sheet';
 import { ErrorLine } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useRide } from '../../../store/rideStore';
+import { BAR_TEXT_SCALE } from '../../../theme/typography';
 import { sendCommand } from '../runCommand';
-import { CONTROL_TEXT_SCALE } from './ControlCaption';
 
 /** The host's badge and sheet. Both go with the last request, which hands the screen back to the mute button. */
 export function Requests() {
@@ -30,15 +30,15 @@ function PendingRequests({ requests }: { requests: readonly PendingRequest[] }) 
         onPress={() => setOpen(true)}
         className="min-h-14 flex-row items-center gap-2 rounded-2xl bg-warning-tint pl-4 pr-2 active:opacity-70"
       >
-        <Text variant="strong" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+        <Text variant="strong" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           Requests
         </Text>
         <View className="min-w-7 items-center rounded-full bg-danger px-2 py-0.5">
-          <Text variant="strong" tone="onFill" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+          <Text variant="strong" tone="onFill" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {requests.length}
           </Text>
         </View>
-        <Text numberOfLines={1} maxFontSizeMultiplier={CONTROL_TEXT_SCALE} className="flex-1 text-right">
+        <Text numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE} className="flex-1 text-right">
           {names}
         </Text>
         <Icon icon={ChevronRight} tone="warning" />

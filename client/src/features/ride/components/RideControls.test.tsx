@@ -4,9 +4,7 @@ import { renderPart } from '../../../../testing/renderPart';
 import { LIVE_RIDE, commandsSent, rideSession, showSnapshot } from '../../../../testing/scriptedSession';
 import { RideControls } from './RideControls';
 
-jest.mock('../../../runtime/session', () => jest.requireActual('../../../../testing/scriptedSession'), {
-  virtual: true,
-});
+jest.mock('../../../runtime/session', () => jest.requireActual('../../../../testing/scriptedSession'));
 
 const button = (name) => screen.getByRole('button', { name });
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

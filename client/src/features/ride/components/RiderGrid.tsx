@@ -39,7 +39,7 @@ export function RiderGrid() {
             Just you so far
           </Text>
           <Text variant="detail" tone="muted" className="text-center" maxFontSizeMultiplier={TILE_TEXT_SCALE}>
-            Friends can search for “{rideName}” and ask to join.
+            Friends can find “{rideName}” by name.
           </Text>
         </View>
       )}

@@ -3,9 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { LIVE_RIDE, commandsSent, rideSession, showSnapshot } from '../../../../testing/scriptedSession';
 import { TroubleBanner } from './TroubleBanner';
 
-jest.mock('../../../runtime/session', () => jest.requireActual('../../../../testing/scriptedSession'), {
-  virtual: true,
-});
+jest.mock('../../../runtime/session', () => jest.requireActual('../../../../testing/scriptedSession'));
 
 test.each(['off', 'interrupted', 'failed', 'denied'])('a microphone that is %s can be resumed', (microphone) => {
   rideSession.dispatch.mockClear();
