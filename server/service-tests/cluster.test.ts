@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterAll, describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { apiCaller, createPostgresDatabase, outcomeOf } from '../testing';
 import { RiderSocket } from '../testing/riderSocket';
 import { startPostgres, startRedis } from '../testing/services';
@@ -14,7 +15,7 @@ afterAll(() => Promise.all([postgres.close(), redis.close()]));
 
 async function twoServers() {
   const settings = { DATABASE_URL: await createPostgresDatabase(postgres.url), REDIS_URL: redis.url };
-  return Promise.all([serverProcess(settings), serverProcess(settings)]);
+  return Promise.all([serverProcess(settings), serverProcess(settings), settings.DATABASE_URL]);
 }
 
 describe('two servers and one ride', () => {
@@ -56,6 +57,19 @@ describe('two servers and one ride', () => {
     expect(sam.heardFrames).toBe(0);
     ana.link.setPresence({ muted: false });
     await hearsAgain(sam);
+  });
+
+  it('take up a ride that nobody dials when its server dies', async () => {
+    const [home, other, databaseUrl] = await twoServers();
+    const sam = await subscriber(home, 'Sam');
+    await sam.call('createRide', { name: 'Dead zone' });
+    await home.stop('SIGKILL');
+    const db = new pg.Client(databaseUrl);
+    await db.connect();
+    onTestFinished(() => db.end());
+    await eventually(async () => (await db.query('SELECT server_url FROM rides')).rows).toEqual([
+      { server_url: other.url },
+    ]);
   });
 
   it('keep it on the new server when a frozen one wakes', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RIDER_EVENTS } from '@gcv/protocol';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { apiCaller, outcomeOf } from '../../testing';
 import { dial, isHeard, startPack } from '../../testing/pack';
 import { serverForFile } from '../../testing/serverForFile';
@@ -65,6 +65,23 @@ describe('a signed-out caller', () => {
         expect(socket.events).toEqual([]);
       }
     });
+  });
+
+  it('is refused when the sign-out comes in the middle of the handshake', async () => {
+    const { rideId, host } = await startPack(server);
+    const tablet = await server.signIn('Host', { email: host.email });
+    const { limitRate } = server.context;
+    // This step comes after the token has been checked.
+    const paused = vi.spyOn(server.context, 'limitRate').mockImplementation(async (rate, who) => {
+      if (rate === 'handshakesPerAccount') await tablet.call('signOut');
+      return limitRate(rate, who);
+    });
+    expect(
+      await dial(server, tablet, rideId)
+        .closed()
+        .finally(() => paused.mockRestore()),
+    ).toBe('signed_out');
+    await host.socket.beat();
   });
 
   it("loses that session's socket and seat at once", async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { encodePacket, LIMITS, RIDER_EVENTS } from '@gcv/protocol';
 import fc from 'fast-check';
-import { afterEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { startTestServer } from '../../testing';
 import { dial, isHeard, startPack } from '../../testing/pack';
@@ -120,5 +120,17 @@ describe('handshakes', () => {
     await expect(openRaw(url)).rejects.toThrow('400');
     const forwarded = openRaw(url, { 'x-forwarded-for': '192.0.2.1' });
     expect(await forwarded.then(() => 'gets in').catch(() => 'is refused')).toBe(outcome);
+  });
+
+  it('are limited in number and in time, and a socket that sends none gives its place back', async () => {
+    onTestFinished(() => void vi.restoreAllMocks());
+    vi.spyOn(LIMITS, 'socketHelloMs', 'get').mockReturnValue(3000);
+    vi.spyOn(LIMITS, 'socketsPerServer', 'get').mockReturnValue(1);
+    const { url, close } = await startTestServer({ clock });
+    onTestFinished(close);
+    const silent = await openRaw(url);
+    await expect(openRaw(url)).rejects.toThrow('400');
+    await silent.closed;
+    await openRaw(url);
   });
 });

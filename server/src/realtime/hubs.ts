@@ -1,8 +1,12 @@
 import { RideHub, type RideStore } from '@gcv/engine';
-import type { Refusal } from '@gcv/protocol';
+import { LINK, type Refusal } from '@gcv/protocol';
 import type { ServerContext } from '../context';
+import { ApiError } from '../errors';
 import { loadRide } from '../services/ride-record.service';
 import { changeRide } from '../services/ride-store.service';
+
+/** A write that waited longer for its turn could land after the rider has been told that it failed. */
+const MAX_WAIT_MS = LINK.callTimeoutMs / 2;
 
 /** Which rides this process carries. */
 export interface Placement {
@@ -57,7 +61,7 @@ export class Hubs {
 
     const opened = new RideHub(record, {
       clock: this.context.clock,
-      store: this.store,
+      store: this.newStore(),
       onEnded: () => this.open.delete(rideId),
       onError: (err) => this.context.logger.warn({ err, rideId }, 'A change to a ride failed'),
     });
@@ -76,13 +80,24 @@ export class Hubs {
     for (const rideId of this.open.keys()) this.release(rideId);
   }
 
-  private readonly store: RideStore = {
-    apply: async (rideId, action) => {
-      const result = await changeRide(this.context, rideId, action, this.placement.url);
-      this.noteRevision(rideId, result.record.revision);
-      return result;
-    },
-  };
+  /** One write at a time: events keep their order, and a busy ride holds one database connection, not all. */
+  private newStore(): RideStore {
+    const { clock } = this.context;
+    let turn: Promise<unknown> = Promise.resolve();
+    return {
+      apply: (rideId, action) => {
+        const askedAtMs = clock.nowMs();
+        const written = turn.then(async () => {
+          if (clock.nowMs() - askedAtMs > MAX_WAIT_MS) throw new ApiError('unavailable');
+          const result = await changeRide(this.context, rideId, action, this.placement.url);
+          this.noteRevision(rideId, result.record.revision);
+          return result;
+        });
+        turn = written.catch(() => undefined);
+        return written;
+      },
+    };
+  }
 
   private noteRevision(rideId: string, revision: number): void {
     const entry = this.open.get(rideId);

@@ -75,6 +75,25 @@ describe('races', () => {
     expect(stored.map(({ state }) => state)).toEqual(['played', 'playing', 'queued']);
   });
 
+  it("applies one rider's events in the order that they were sent", async () => {
+    const { host } = await startPack(server);
+    const itemIds = Array.from({ length: 20 }, () => randomUUID());
+    const song = { catalogSongId: 'local:song', title: 'One', artist: '', durationMs: 60_000 };
+    await Promise.all(itemIds.map((itemId) => host.socket.send('queue:add', { itemId, song })));
+    expect(host.socket.all('music:change').flatMap(({ added }) => added.map(({ id }) => id))).toEqual(itemIds);
+  });
+
+  it('takes no write from a server that has lost the ride to another', async () => {
+    const [kept, lost] = ['https://kept.example.com', 'https://lost.example.com'];
+    const { userId } = await server.signIn('Sam');
+    await db.query(`INSERT INTO servers VALUES ($1, 'infinity')`, [kept]);
+    const { id } = await createRide(server.context, userId, { name: 'Moved', visible: false });
+    await db.query('UPDATE rides SET server_url = $2 WHERE id = $1', [id, kept]);
+    const dropFrom = (url) => changeRide(server.context, id, { type: 'drop', userIds: [userId] }, url);
+    await expect(dropFrom(lost)).rejects.toMatchObject({ code: 'unavailable' });
+    expect((await dropFrom(kept)).record.members).toMatchObject([{ state: 'dropped' }]);
+  });
+
   it('refuses to seat a rider whose subscription has just run out, but never cuts one who has a seat', async () => {
     const { rideId, host, ask } = await startPack(server);
     const ana = await ask('Ana');
