@@ -1,5 +1,5 @@
 import { SimulatedRide, hum } from '@gcv/engine/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ANSWERS } from './answers';
 import { attachSurfaces } from './testing/attachSurfaces';
