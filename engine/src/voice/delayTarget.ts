@@ -62,7 +62,9 @@ function bufferFor(latenessesMs: readonly number[]): number {
   const periods = Math.max(latenessesMs.length, RECENT_PERIODS);
   const recentWorstFirst = latenessesMs.slice(-RECENT_PERIODS).sort((a, b) => b - a);
   const usualMs = recentWorstFirst[Math.round(RECENT_PERIODS * (1 - USUAL_SHARE))] ?? 0;
-  const jitter = latenessesMs.filter((latenessMs) => latenessMs <= usualMs + STALL_BEYOND_USUAL_MS);
+  const isStall = (period: number) => (latenessesMs[period] ?? 0) > usualMs + STALL_BEYOND_USUAL_MS;
+  // A stall's first and last frames spill into the periods on either side.
+  const jitter = latenessesMs.filter((_, i) => !isStall(i - 1) && !isStall(i) && !isStall(i + 1));
   for (let bufferMs = 0; bufferMs < MAX_BUFFER_MS; bufferMs += AUDIO.blockMs) {
     let concealedMs = 0;
     for (const latenessMs of jitter) concealedMs += Math.max(0, latenessMs - bufferMs);

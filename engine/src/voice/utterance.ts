@@ -1,12 +1,12 @@
 import { AUDIO } from '@gcv/protocol';
 import type { CapturedBlock, Cleaner } from './cleaner';
 import { AUDIBLE_POWER, powerOf, powerOfDb } from './level';
-import { isSpeech, SpeechDetector } from './speechDetector';
+import { isSpeech, STARTING_SHARE, SpeechDetector } from './speechDetector';
 
 /** A consonant can come through cleaning whole before RNNoise calls it voice. */
 const INTACT = { share: powerOfDb(-10), power: powerOfDb(-60) };
 /** Enough to carry an utterance on, or to resume a sentence, though not to start one. */
-const LIKELY = { probability: 0.5, share: powerOfDb(-24) };
+const FAINT_SHARE = powerOfDb(-24);
 
 /** The hold grows with the speech heard: a gust that slips through costs a few frames, and a sentence stays whole. */
 const MIN_HOLD_MS = 100;
@@ -26,17 +26,14 @@ export class UtteranceFinder {
 
   /** Returns whether this block is part of an utterance. */
   hear(block: CapturedBlock): boolean {
-    const { voiceProbability, cleanedPower, survivingShare } = block;
     const isUnderWay = this.remainingMs > 0 || this.sentence.speaking;
-    const isSure = isSpeech(block);
-    const isIntact = survivingShare > INTACT.share && cleanedPower > INTACT.power;
-    const isLikely =
-      voiceProbability > LIKELY.probability && survivingShare > LIKELY.share && cleanedPower > AUDIBLE_POWER;
+    const isSure = isSpeech(block, STARTING_SHARE);
+    const isIntact = block.survivingShare > INTACT.share && block.cleanedPower > INTACT.power;
     this.sentence.hear(block);
 
     if (!isUnderWay) this.holdMs = MIN_HOLD_MS;
     if (isSure) this.holdMs = Math.min(this.holdMs + HOLD_PER_SPEECH_BLOCK_MS, MAX_HOLD_MS);
-    if (isSure || isIntact || (isLikely && isUnderWay)) this.remainingMs = this.holdMs;
+    if (isSure || isIntact || (isUnderWay && isSpeech(block, FAINT_SHARE))) this.remainingMs = this.holdMs;
     else this.remainingMs = Math.max(0, this.remainingMs - AUDIO.blockMs);
     return this.remainingMs > 0;
   }

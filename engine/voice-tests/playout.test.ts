@@ -1,0 +1,135 @@
+import { AUDIO } from '@gcv/protocol';
+import { describe, expect, it } from 'vitest';
+import { findSound } from '../../bench/audio/correlation';
+import { chunks, join, levelDb, looped, mix, samplesIn, silence } from '../../bench/audio/samples';
+import { syntheticWind } from '../../bench/audio/syntheticNoise';
+import { percentile } from '../../bench/report';
+import { fakeDsp, seededRandom } from '../testing';
+import { delaysMs, dsp, listen, send, spoken } from './support';
+
+/** A frame has to be captured whole, and Opus looks ahead. */
+const OWN_DELAY_MS = 22.5;
+const TALK_MS = 40_000;
+const durationMs = TALK_MS + 1000;
+
+// Raw sound needs no RNNoise, which would take most of the time here.
+const sendRaw = (sound) =>
+  send(sound, { noiseCancel: false, using: { ...dsp, createDenoiser: fakeDsp.createDenoiser } });
+const withPauses = looped(join(spoken(), silence(700)), samplesIn(TALK_MS));
+const nonStop = mix(looped(spoken(), samplesIn(TALK_MS)), syntheticWind(TALK_MS, -38));
+
+const stallAt = (fromMs, lastsMs) => (sentAtMs) => (sentAtMs >= fromMs ? Math.max(0, fromMs + lastsMs - sentAtMs) : 0);
+
+function damagedShare({ concealedMs, droppedFrames, playedFrames }) {
+  const droppedMs = (droppedFrames.stale + droppedFrames.backlog) * AUDIO.frameMs;
+  return (concealedMs.late + concealedMs.missing + droppedMs) / (playedFrames * AUDIO.frameMs);
+}
+
+describe.each([
+  ['with pauses', withPauses],
+  ['who never pauses', nonStop],
+])('a talker %s', (_, said) => {
+  const sent = sendRaw(said);
+  const hear = (travelMs, from = sent) => listen(from, { durationMs, travelMs });
+
+  function delayRangeMs({ sound }, fromMs, toMs, maxMs) {
+    const delays = delaysMs(said, sound, fromMs, toMs, maxMs);
+    expect(delays.length).toBeGreaterThanOrEqual(3);
+    return { median: percentile(delays, 0.5), most: Math.max(...delays) };
+  }
+
+  it('is not buffered at all on a steady network', () => {
+    const heard = hear(() => 20);
+    expect(delayRangeMs(heard, 1000, 6000).median).toBe(20 + OWN_DELAY_MS);
+    expect(damagedShare(heard.counts)).toBe(0);
+  });
+
+  it('gets one block of buffer when arrivals straddle a pull', () => {
+    const random = seededRandom(1);
+    const heard = hear(() => 7 + 4 * random());
+    expect(delayRangeMs(heard, 30_000, 35_000).median).toBe(20 + OWN_DELAY_MS);
+    expect(damagedShare(heard.counts)).toBeLessThan(0.003);
+  });
+
+  it.each([1, 2, 3])('with seed %d of one loss in 50 and a 60 ms round trip, is timely and whole', (seed) => {
+    const random = seededRandom(seed);
+    // The next frame's acknowledgement reveals a loss, and the resend then takes a round trip.
+    const heard = hear(() => 30 + (random() < 0.02 ? AUDIO.frameMs + 60 : 0));
+    // With the 70 ms that a browser's devices take, this is 1.25 times WebRTC's delay.
+    expect(delayRangeMs(heard, 20_000, 35_000).median).toBeLessThanOrEqual(125);
+    expect(damagedShare(heard.counts)).toBeLessThan(0.03);
+  });
+
+  it.each([400, 2000, 5000])('is back to normal 1 s after a stall of %d ms', (stallMs) => {
+    const heard = hear(stallAt(9000, stallMs));
+    const { median, most } = delayRangeMs(heard, 10_000 + stallMs, 12_000 + stallMs, 1000);
+    expect(median).toBe(OWN_DELAY_MS);
+    expect(most).toBeLessThan(OWN_DELAY_MS + AUDIO.blockMs);
+    expect(heard.counts.droppedFrames.stale > 0).toBe(stallMs > AUDIO.maxFrameAgeMs);
+  });
+
+  it('is buffered through 50 to 500 ms of jitter, and no longer once it has passed', () => {
+    const jitter = (atMs) => 50 + 450 * seededRandom(Math.floor(atMs / 200))();
+    const heard = hear((atMs) => (atMs < 28_000 ? jitter(atMs) : 50));
+    expect(delayRangeMs(heard, 20_000, 25_000, 1000).median).toBeGreaterThan(400);
+    expect(damagedShare(heard.counts)).toBeLessThan(0.07);
+    expect(delayRangeMs(heard, 35_000, 39_000, 1000).median).toBeLessThan(50 + OWN_DELAY_MS + 20);
+  });
+
+  it.each([1000, -1000])('stays in step when the sound cards differ by %d parts in a million', (driftPpm) => {
+    const heard = hear((atMs) => 41 + (atMs * driftPpm) / 1e6);
+    const { median } = delayRangeMs(heard, 36_000, 39_000);
+    expect(median - (41 + (37_500 * driftPpm) / 1e6) - OWN_DELAY_MS).toBeLessThan(25);
+    expect(damagedShare(heard.counts)).toBeLessThan(0.002);
+  });
+
+  it('is not disturbed by time stamps that wobble and step', () => {
+    const random = seededRandom(1);
+    const frames = sent.frames.map(({ frame, sentAtMs }) => {
+      const errorMs = 4 * random() + (Math.floor(sentAtMs / 7000) % 2) * 6 - 250;
+      return { sentAtMs, frame: { ...frame, capturedAtMs: frame.capturedAtMs + errorMs } };
+    });
+    const heard = hear(() => 20, { frames, events: [] });
+    expect(delayRangeMs(heard, 30_000, 35_000).median).toBeLessThanOrEqual(30 + OWN_DELAY_MS);
+    expect(damagedShare(heard.counts)).toBeLessThan(0.002);
+  });
+});
+
+describe('a gap in the sound', () => {
+  const hum = silence(3000).map((_, i) => 0.2 * Math.sin((2 * Math.PI * 173 * i) / AUDIO.sampleRateHz));
+  const sent = sendRaw(hum);
+  const middle = (sound) => sound.subarray(samplesIn(500), samplesIn(2800));
+  const largestStep = (sound) => sound.reduce((most, x, i) => Math.max(most, Math.abs(x - (sound[i - 1] ?? x))), 0);
+
+  it('is bridged and then hurried, at the same pitch and level and with no click', () => {
+    const { sound, counts } = listen(sent, { durationMs: 3000, travelMs: stallAt(1000, 30) });
+    expect(counts.concealedMs.late).toBeGreaterThan(10);
+    expect(counts.compressedMs).toBeGreaterThan(10);
+    expect(largestStep(middle(sound))).toBeLessThan(2 * largestStep(hum));
+    for (const stretch of chunks(sound.subarray(samplesIn(900), samplesIn(1400)), samplesIn(50))) {
+      expect(findSound(stretch, hum, 300).likeness).toBeGreaterThan(0.98);
+      expect(Math.abs(levelDb(stretch) - levelDb(hum))).toBeLessThan(1.5);
+    }
+  });
+
+  it('fades to silence when it lasts, and comes back with no click', () => {
+    const { sound } = listen(sent, { durationMs: 3000, travelMs: stallAt(1000, 700) });
+    expect(levelDb(sound.subarray(samplesIn(1120), samplesIn(1690)))).toBe(-200);
+    expect(largestStep(middle(sound))).toBeLessThan(3 * largestStep(hum));
+  });
+
+  it('keeps its length when frames were dropped on the way', () => {
+    const frames = sent.frames.filter((_, i) => i < 50 || i >= 55);
+    const { counts } = listen({ frames, events: [] }, { durationMs: 3000 });
+    expect(Math.abs(counts.concealedMs.missing - 5 * AUDIO.frameMs)).toBeLessThan(AUDIO.blockMs);
+    expect(counts.concealedMs.late).toBe(0);
+  });
+
+  it('does not lose a warning that it held up for less than a second', () => {
+    const shout = spoken('Hole!').subarray(0, samplesIn(200));
+    const warning = sendRaw(join(silence(1000), shout, silence(1000)));
+    const { sound, counts } = listen(warning, { durationMs: 3000, travelMs: stallAt(900, 800) });
+    expect([counts.droppedFrames.backlog, counts.droppedFrames.stale]).toEqual([0, 0]);
+    expect(levelDb(sound.subarray(samplesIn(1700), samplesIn(1900)))).toBeGreaterThan(levelDb(shout) - 3);
+  });
+});

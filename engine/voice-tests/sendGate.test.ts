@@ -1,0 +1,129 @@
+import { AUDIO } from '@gcv/protocol';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { amplify, chunks, looped, samplesIn, silence } from '../../bench/audio/samples';
+import { createVoiceSender } from '../src/voice';
+import { fakeDsp } from '../testing';
+import { countingDsp, dsp, spoken } from './support';
+
+const talk = spoken();
+const secret = amplify(spoken('My card number is nine nine one, and the key is under the mat', 'en-gb+f3'), 10);
+
+const step = fc.record({
+  gate: fc.constantFrom('open', 'open', 'listening', 'closed'),
+  noiseCancel: fc.boolean(),
+  // Not whole blocks, and often shorter than the device, the cleaner or a frame holds sound for.
+  lastsMs: fc.oneof(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 100, max: 400 })),
+});
+/** How long after its end the device hands a block over, and how much too early it stamps it. */
+const device = fc.record({ lateMs: fc.integer({ min: 0, max: 90 }), earlyStampMs: fc.integer({ min: 0, max: 15 }) });
+
+/** The frames sent when the microphone hears talk while the gate is open, and `otherwise` at all other times. */
+function framesSent(using, steps, { lateMs, earlyStampMs }, otherwise) {
+  const frames = [];
+  // The flag is left out: `listening` exists to detect speech, and the flag is announced in any case.
+  const onFrame = ({ speaking, payload, ...frame }) => frames.push({ ...frame, payload: payload.join() });
+  const sender = createVoiceSender(using, { onFrame, onSpeaking() {} });
+  const microphone = looped(otherwise, samplesIn(steps.reduce((sum, { lastsMs }) => sum + lastsMs, 0)));
+  const blocks = chunks(microphone);
+  let [nowMs, next] = [0, 0];
+  for (const { gate, noiseCancel, lastsMs } of steps) {
+    sender.setGate(gate, nowMs);
+    sender.setNoiseCancel(noiseCancel);
+    if (gate === 'open') microphone.set(talk.subarray(samplesIn(nowMs), samplesIn(nowMs + lastsMs)), samplesIn(nowMs));
+    nowMs += lastsMs;
+    const sentBefore = frames.length;
+    for (; (next + 1) * AUDIO.blockMs + lateMs <= nowMs; next++) {
+      sender.capture(blocks[next], next * AUDIO.blockMs - earlyStampMs);
+    }
+    if (gate !== 'open') expect(frames.length).toBe(sentBefore);
+  }
+  sender.dispose();
+  return frames;
+}
+
+describe('the send gate', () => {
+  it.each([
+    ['RNNoise and Opus', dsp, 25],
+    ['a codec that hides nothing', fakeDsp, 150],
+  ])('sends the same bytes whatever is said while it is not open, with %s', (_, using, numRuns) => {
+    let frameCount = 0;
+    const property = fc.property(fc.array(step, { minLength: 2, maxLength: 8 }), device, (steps, timing) => {
+      const frames = framesSent(using, steps, timing, secret);
+      expect(frames).toEqual(framesSent(using, steps, timing, silence(10)));
+      frameCount += frames.length;
+    });
+    fc.assert(property, { numRuns });
+    expect(frameCount).toBeGreaterThan(3 * numRuns);
+  });
+
+  function talkingRider(react = {}) {
+    const counting = countingDsp(dsp);
+    const rider = { frames: [], flags: [], nowMs: 0, counting };
+    rider.sender = createVoiceSender(counting, {
+      onFrame(frame) {
+        rider.frames.push(frame);
+        react.onFrame?.(rider);
+      },
+      onSpeaking(speaking, atMs) {
+        rider.flags.push({ speaking, atMs });
+        react.onSpeaking?.(rider);
+      },
+    });
+    rider.talk = (durationMs) => {
+      for (const block of chunks(talk.subarray(samplesIn(rider.nowMs), samplesIn(rider.nowMs + durationMs)))) {
+        rider.nowMs += AUDIO.blockMs;
+        rider.sender.capture(block, rider.nowMs - AUDIO.blockMs);
+      }
+    };
+    return rider;
+  }
+
+  it('starts closed', () => {
+    const rider = talkingRider();
+    rider.talk(500);
+    expect([rider.frames, rider.flags]).toEqual([[], []]);
+  });
+
+  it('drops the speaking flag the moment it closes, and frees what it held', () => {
+    const rider = talkingRider();
+    rider.sender.setGate('open', 0);
+    rider.talk(500);
+    rider.sender.setGate('closed', 503);
+    expect(rider.flags.at(-1)).toEqual({ speaking: false, atMs: 503 });
+    expect(rider.counting.alive).toBe(0);
+  });
+
+  it('hears the rider while listening, and sends within 100 ms of being opened for that', () => {
+    const rider = talkingRider({ onSpeaking: ({ sender, nowMs }) => sender.setGate('open', nowMs) });
+    rider.sender.setGate('listening', 0);
+    rider.talk(1000);
+    expect(rider.flags.map(({ speaking }) => speaking)).toEqual([true]);
+    expect(rider.frames[0]).toMatchObject({ startsUtterance: true, speaking: true });
+    expect(rider.frames[0].capturedAtMs - rider.flags[0].atMs).toBeGreaterThan(0);
+    expect(rider.frames[0].capturedAtMs - rider.flags[0].atMs).toBeLessThan(100);
+  });
+
+  it.each([1, 2, 20])('can be closed from inside the callback for frame %d', (count) => {
+    const rider = talkingRider({
+      onFrame: ({ sender, frames, nowMs }) => frames.length === count && sender.setGate('closed', nowMs),
+    });
+    rider.sender.setNoiseCancel(false);
+    rider.sender.setGate('open', 0);
+    rider.talk(1000);
+    expect([rider.frames.length, rider.counting.alive]).toEqual([count, 0]);
+    expect(rider.flags.at(-1)?.speaking ?? false).toBe(false);
+  });
+
+  it('neither repeats nor loses sound when noise cancellation is switched mid-word', () => {
+    const rider = talkingRider();
+    rider.sender.setGate('open', 0);
+    for (const on of [true, false, true, false]) {
+      rider.sender.setNoiseCancel(on);
+      rider.talk(130);
+    }
+    const timesMs = rider.frames.map(({ capturedAtMs }) => capturedAtMs);
+    expect(timesMs).toEqual(timesMs.map((_, i) => timesMs[0] + i * AUDIO.frameMs));
+    expect(timesMs.length).toBeGreaterThan(20);
+  });
+});

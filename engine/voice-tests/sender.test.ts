@@ -1,0 +1,106 @@
+import { AUDIO } from '@gcv/protocol';
+import { describe, expect, it } from 'vitest';
+import { findSound } from '../../bench/audio/correlation';
+import { amplify, durationMsOf, join, levelDb, mix, samplesIn, silence } from '../../bench/audio/samples';
+import { stoi } from '../../bench/audio/stoi';
+import { syntheticTraffic, syntheticWind } from '../../bench/audio/syntheticNoise';
+import { delaysMs, listen, send, spoken } from './support';
+
+const START_MS = 1000;
+const sentence = spoken('Car back, stay in single file until the bridge');
+const endMs = START_MS + durationMsOf(sentence.length);
+const said = join(silence(START_MS), sentence, silence(1500));
+const durationMs = durationMsOf(said.length);
+const wind = syntheticWind(durationMs, -26);
+const between = (sound, fromMs, toMs) => sound.subarray(samplesIn(fromMs), samplesIn(toMs));
+
+describe('what a rider sends', () => {
+  it('is nothing in silence', () => {
+    expect(send(silence(2000))).toEqual({ frames: [], events: [] });
+  });
+
+  it.each([
+    ['a breeze', syntheticWind(8000, -40, 2)],
+    ['a gale', syntheticWind(8000, -14, 3)],
+    ['traffic', syntheticTraffic(8000, -26)],
+  ])('never flags %s as speaking, and spends almost no data on it', (_, noise) => {
+    const { frames, events } = send(noise, { noiseCancel: false });
+    expect(events).toEqual([]);
+    expect(frames.length * AUDIO.frameMs).toBeLessThan(8000 * 0.1);
+  });
+
+  it('is the voice without the wind', async () => {
+    const { sound } = listen(send(mix(said, wind)), { durationMs });
+    expect(await stoi(sentence, between(sound, START_MS + 42.5, endMs + 42.5))).toBeGreaterThan(0.8);
+    expect(levelDb(between(sound, endMs + 100, durationMs))).toBeLessThan(-26 - 40);
+  });
+
+  it('is the microphone as it is, wind and all, with noise cancellation off', () => {
+    const microphone = mix(said, wind);
+    const { sound } = listen(send(microphone, { noiseCancel: false }), { durationMs });
+    const afterWords = between(microphone, endMs, endMs + 150);
+    const heard = between(sound, endMs, endMs + 250);
+    expect(findSound(afterWords, heard).likeness).toBeGreaterThan(0.95);
+    expect(levelDb(heard)).toBeCloseTo(levelDb(between(microphone, endMs, endMs + 250)), -0.5);
+  });
+
+  it.each([
+    [true, 42.5],
+    [false, 22.5],
+  ])('with noise cancellation %s is heard %d ms later: the look-back leaves no delay', (noiseCancel, delayMs) => {
+    const microphone = mix(said, amplify(wind, -10));
+    const { sound } = listen(send(microphone, { noiseCancel }), { durationMs });
+    const delays = delaysMs(said, sound, START_MS + 1000, endMs);
+    expect(delays.length).toBeGreaterThan(3);
+    for (const each of delays) expect(each).toBeCloseTo(delayMs, 0);
+  });
+
+  describe.each([
+    ['still air', -200],
+    ['wind', -6],
+  ])('in %s', (_, windGainDb) => {
+    it.each([true, false])('is the whole of a 150 ms shout, with noise cancellation %s', (noiseCancel) => {
+      const shout = between(spoken('Hole!'), 0, 150);
+      const microphone = mix(join(silence(START_MS), shout, silence(1000)), amplify(wind, windGainDb));
+      const sent = send(microphone, { noiseCancel });
+      const capturedAtMs = sent.frames.map(({ frame }) => frame.capturedAtMs);
+      for (let atMs = START_MS; atMs < START_MS + 150; atMs += AUDIO.blockMs) {
+        expect(capturedAtMs.some((fromMs) => atMs >= fromMs && atMs < fromMs + AUDIO.frameMs)).toBe(true);
+      }
+      expect(sent.events).toEqual([]);
+      const { sound, ringLitAtMs } = listen(sent, { durationMs: 2000 });
+      const loudestPart = between(shout, 90, 150);
+      expect(findSound(loudestPart, sound).likeness).toBeGreaterThan(0.7);
+      expect(ringLitAtMs).toEqual([]);
+    });
+  });
+
+  it('stops soon after the last word, and numbers its frames without a gap', () => {
+    const { frames } = send(join(said, said));
+    expect(frames.map(({ frame }) => frame.sequence)).toEqual(frames.map((_, i) => i));
+    expect(frames.at(-1).frame.capturedAtMs).toBeLessThan(durationMs + endMs + 400);
+    frames.forEach(({ frame }, i) => {
+      const follows = frame.capturedAtMs === frames[i - 1]?.frame.capturedAtMs + AUDIO.frameMs;
+      expect(follows || frame.startsUtterance).toBe(true);
+    });
+  });
+});
+
+describe('the speaking flag', () => {
+  it.each([
+    ['a talker in still air', said],
+    ['a talker in wind', mix(said, wind)],
+    ['a talker 20 dB quieter', amplify(mix(said, wind), -20)],
+  ])('of %s rises after 200 ms of speech and falls 600 ms after it', (_, microphone) => {
+    const { events } = send(microphone);
+    expect(events.map(({ speaking }) => speaking)).toEqual([true, false]);
+    expect(events[0].atMs - START_MS).toBeGreaterThanOrEqual(200);
+    expect(events[0].atMs - START_MS).toBeLessThan(320);
+    expect(Math.abs(events[1].atMs - endMs - 600)).toBeLessThanOrEqual(80);
+  });
+
+  it('is the same with noise cancellation off', () => {
+    const microphone = mix(said, wind);
+    expect(send(microphone, { noiseCancel: false }).events).toEqual(send(microphone).events);
+  });
+});

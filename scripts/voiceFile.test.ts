@@ -1,0 +1,87 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { afterAll, describe, expect, it } from 'vitest';
+import { loadSound } from '../bench/audio/corpus';
+import { findSound } from '../bench/audio/correlation';
+import { levelDb, samplesIn } from '../bench/audio/samples';
+import { speechWav } from './speechFixture';
+import { decodeWav } from './voiceFile/wav';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const folder = mkdtempSync(join(tmpdir(), 'voice-file-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const original = speechWav('Car back, single file');
+const speech = loadSound(original);
+const sox = (...args) => execFileSync('sox', ['-V1', '-R', ...args], { cwd: folder });
+const converted = (options) => {
+  sox(original, ...options.split(' '), 'converted.wav');
+  return readFileSync(join(folder, 'converted.wav'));
+};
+const voiceFile = (...args) =>
+  spawnSync('npm', ['--prefix', ROOT, 'run', '-s', 'voice:file', '--', ...args], { cwd: folder, encoding: 'utf8' });
+
+describe('reading a WAV file', () => {
+  it.each([
+    '-r 8000 -e mu-law',
+    '-r 8000 -e a-law -c 2',
+    '-r 11025 -b 8',
+    '-r 44100 -b 24 -c 2',
+    '-r 44101 -b 32 -c 6',
+    '-r 96000 -e float -b 32',
+    '-r 352800 -e float -b 64 -c 3',
+    '-B',
+  ])('gives the same sound from %s', async (options) => {
+    const sound = await decodeWav(converted(options));
+    const { lagSamples, likeness } = findSound(speech, sound, 100);
+    expect(Math.abs(sound.length - speech.length)).toBeLessThanOrEqual(6);
+    expect([lagSamples, likeness > 0.97]).toEqual([0, true]);
+    expect(levelDb(sound)).toBeCloseTo(levelDb(speech), 0);
+  });
+
+  it('lets no ultrasound fold down into the voice', async () => {
+    sox('-r', '96000', '-n', '-b', '24', 'high.wav', 'synth', '1', 'sine', '45000', 'gain', '-6', 'fade', '0.1', '1');
+    expect(levelDb(await decodeWav(readFileSync(join(folder, 'high.wav'))))).toBeLessThan(-80);
+  });
+
+  it('takes as much of a cut-off file as there is', async () => {
+    const sound = await decodeWav(readFileSync(original).subarray(0, 44 + 2 * 10_000 + 1));
+    expect(sound).toEqual(speech.subarray(0, 10_000));
+  });
+
+  it('names an encoding that it cannot read as the cause', async () => {
+    await expect(decodeWav(converted('-e ms-adpcm'))).rejects.toThrow('its encoding is not PCM');
+    await expect(decodeWav(converted('-e ima-adpcm'))).rejects.toThrow('its encoding is not PCM');
+  });
+});
+
+describe('npm run voice:file', () => {
+  it('writes what the pack would hear, next to the caller, and reports the speech', () => {
+    sox(original, '-r', '44100', '-c', '2', 'my ride.wav', 'pad', '0.5', '1');
+    const { status, stdout } = voiceFile('my ride.wav', 'out.wav');
+    expect(status).toBe(0);
+    expect(['-r', '-c', '-b'].map((field) => Number(execFileSync('soxi', [field, join(folder, 'out.wav')])))).toEqual([
+      48_000, 1, 16,
+    ]);
+    const heard = loadSound(join(folder, 'out.wav'));
+    expect(Math.abs(heard.length - speech.length - samplesIn(1500))).toBeLessThanOrEqual(1);
+    expect(findSound(speech, heard).likeness).toBeGreaterThan(0.8);
+    const { speaking, bytesSent } = JSON.parse(stdout);
+    expect(speaking).toEqual([[expect.closeTo(800, -2.3), expect.any(Number)]]);
+    expect(bytesSent).toBeGreaterThan(3000);
+  });
+
+  it.each([
+    [['notes.wav', 'out.wav'], 'Cannot read notes.wav: it is not a WAV file.'],
+    [['gone.wav', 'out.wav'], 'Cannot read gone.wav: no such file or directory.'],
+    [[original, 'gone/out.wav'], 'Cannot write gone/out.wav: no such file or directory.'],
+    [['notes.wav'], 'Usage: npm run -s voice:file -- IN.wav OUT.wav'],
+  ])('answers %j with one line', (args, line) => {
+    writeFileSync(join(folder, 'notes.wav'), 'Bring a spare tube.');
+    const { status, stdout, stderr } = voiceFile(...args);
+    expect([status > 0, stdout, stderr]).toEqual([true, '', `${line}\n`]);
+  });
+});
