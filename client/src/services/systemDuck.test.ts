@@ -1,8 +1,8 @@
 import { silence } from '@gcv/engine/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { rideScripts, runScript } from '../../../engine/testing/eventfulRide';
-import { systemDuck as iosDuck } from './systemDuck';
+import { systemDuck as iosDuck } from './systemDuck.ts';
 import { systemDuck as androidDuck } from './systemDuck.android';
 
 // Each platform's module has only its own functions, so a call to the other's throws.

@@ -115,7 +115,9 @@ test('speech during the return ducks again from the present level', async () => 
     await wait(1000);
   });
   expect(ducks).toHaveLength(3);
-  expect(Math.max(...gains.slice(100))).toBeCloseTo(0.6, 1);
+  const reached = 0.2 + (0.8 * (ducks[2].atMs - ducks[1].atMs)) / 500;
+  expect(reached).toBeLessThan(0.8);
+  expect(Math.max(...gains.slice(100))).toBeCloseTo(reached, 1);
   expect(gains.at(-1)).toBeCloseTo(0.2, 2);
   expect(largestStep(music)).toBeLessThan(0.001);
 });

@@ -63,7 +63,7 @@ export function createPackMusic(ports: MusicPorts, link: MusicLink, onChange: ()
     const [current] = shared.items;
     if (!current || !enabled) return 'playable';
     if (pausedHere && shared.playback.playing) return 'pausedHere';
-    return (isLocalSong(current) ? localSync : appleSync)?.playability ?? 'unsupportedDevice';
+    return (isLocalSong(current) ? localSync : appleSync)?.playabilityOf(current) ?? 'unsupportedDevice';
   }
 
   function makeView(): MusicView {

@@ -1,4 +1,4 @@
-import { LINK, MUSIC, type PlaybackChange } from '@gcv/protocol';
+import { LINK, MUSIC, type PlaybackChange, type QueueItem } from '@gcv/protocol';
 import type { Clock, MusicPlayer, Playability } from '../ports';
 import { Timer } from '../timer';
 import { isEnding, riderCommands, toReading, type PlayerGoal, type Reading } from './riderCommands';
@@ -24,7 +24,7 @@ export interface PlayerOwner {
  * It gives one command at a time and then looks again, so slow loads cannot overtake one another.
  */
 export class PlayerSync {
-  playability: Playability = 'playable';
+  private lastStart: { itemId: string; playability: Playability } = { itemId: '', playability: 'playable' };
   private readonly seeks = new SeekPlanner();
   /** Null after a command of ours, whose effect must not be taken for the rider's. */
   private previous: Reading | null = null;
@@ -52,6 +52,12 @@ export class PlayerSync {
     this.retryAtMs = 0;
     this.isNudged = true;
     void this.look();
+  }
+
+  /** A missing permission or subscription holds for every song, and a missing song for itself alone. */
+  playabilityOf(song: QueueItem): Playability {
+    const { itemId, playability } = this.lastStart;
+    return playability === 'unavailable' && itemId !== song.id ? 'playable' : playability;
   }
 
   noteDisturbance(): void {
@@ -146,7 +152,7 @@ export class PlayerSync {
       this.silence('stop');
       if (!this.isNudged) this.retryAtMs = this.clock.nowMs() + RETRY_MS;
     }
-    this.playability = playability;
+    this.lastStart = { itemId: song.id, playability };
     this.owner.onPlayability();
   }
 

@@ -150,6 +150,15 @@ describe('what happens to one phone never pauses the pack', () => {
     expect(ana.snapshot.music.playability).toBe('playable');
   });
 
+  test('a missing song is not held against the next one while the pack is paused', async () => {
+    ana.player.playability = () => 'unavailable';
+    void press(sam, { action: 'skip' });
+    await expectOnlyAnaSilent();
+    for (const action of ['pause', 'skip']) await ride.finish(press(sam, { action }));
+    await ride.advance(100);
+    expect(ana.snapshot.music.playability).toBe('playable');
+  });
+
   test('a player that throws, and is tried again later', async () => {
     ana.player.loadMs = () => {
       throw new Error('No network');

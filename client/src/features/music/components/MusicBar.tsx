@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useRide } from '../../../store/rideStore';
 import { useSettingsStore } from '../../../store/settingsStore';
+import { BAR_TEXT_SCALE } from '../../../theme/typography';
 import { SILENCE_WORDS } from '../words';
 import { PlayButton, SkipButton } from './PlaybackButtons';
 
@@ -27,19 +28,22 @@ export function MusicBar() {
       className="flex-row items-center rounded-2xl border border-line bg-surface pl-3"
     >
       <View className="flex-1">
-        {silence ? (
-          <Text variant="caption" tone="warning" numberOfLines={3} maxFontSizeMultiplier={1.3}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {song?.title ?? 'No song yet'}
+        </Text>
+        {silence && !lowered ? (
+          <Text variant="caption" tone="warning" numberOfLines={2} maxFontSizeMultiplier={1}>
             {silence}
           </Text>
         ) : (
-          <>
-            <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {song?.title ?? 'No song yet'}
-            </Text>
-            <Text variant="detail" tone={lowered ? 'primary' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {detail}
-            </Text>
-          </>
+          <Text
+            variant="detail"
+            tone={lowered ? 'primary' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
+            {detail}
+          </Text>
         )}
       </View>
       {song && <PlayButton />}
