@@ -29,8 +29,9 @@ const SOURCES = [
 const NOT_SOURCE = /^(\.(?!env)|(node_modules|dist|generated|ios|android|targets|native-tests)$)|\.test\.tsx?$/;
 const STAMP = '.sources';
 
-export const EXPO_CLI = createRequire(join(CLIENT_DIR, 'package.json')).resolve('expo/bin/cli');
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_CLI = createRequire(join(CLIENT_DIR, 'package.json')).resolve('expo/bin/cli');
+/** The browser app has no use for an Apple team, but a phone plugin warns when there is none. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APPLE_TEAM_ID: 'unused' };
 
 function filesOf(path: string): string[] {
   if (/\.(json|ts)$/.test(path)) return [path];

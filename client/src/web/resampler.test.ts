@@ -20,8 +20,8 @@ test.each([8000, 16_000, 22_050, 44_100, 96_000])('keeps pitch, level and length
   }
 });
 
-test('cuts what the lower rate cannot hold by 50 dB, instead of folding it into speech', () => {
-  expect(amplitudeAt(createResampler(48_000, 16_000)(tone(13_000, 48_000)), 3000, 16_000)).toBeLessThan(0.003);
+test('cuts what the lower rate cannot hold by 60 dB, instead of folding it into speech', () => {
+  expect(amplitudeAt(createResampler(48_000, 16_000)(tone(13_000, 48_000)), 3000, 16_000)).toBeLessThan(0.001);
 });
 
 test('gives the same sound however the stream is cut up', () => {

@@ -5,7 +5,7 @@ const TABLE_STEPS = 256;
 const BANDWIDTH = 0.9;
 
 // One side of a sinc under a Hann window.
-const KERNEL = Float32Array.from({ length: (ZERO_CROSSINGS + 1) * TABLE_STEPS }, (_, step) => {
+const KERNEL = Float32Array.from({ length: (ZERO_CROSSINGS + 1) * TABLE_STEPS + 1 }, (_, step) => {
   const angle = (Math.PI * step) / TABLE_STEPS;
   if (step === 0) return 1;
   return step < ZERO_CROSSINGS * TABLE_STEPS
@@ -31,7 +31,9 @@ export function createResampler(fromHz: number, toHz: number): (piece: Float32Ar
       const centre = position / toHz;
       let sum = 0;
       for (let tap = Math.floor(centre) - reach + 1; tap < centre + reach; tap++) {
-        sum += input[tap]! * KERNEL[Math.round(Math.abs(tap - centre) * cutoff * TABLE_STEPS)]!;
+        const step = Math.abs(tap - centre) * cutoff * TABLE_STEPS;
+        const below = Math.floor(step);
+        sum += input[tap]! * (KERNEL[below]! + (KERNEL[below + 1]! - KERNEL[below]!) * (step - below));
       }
       output[index] = sum * cutoff;
     }

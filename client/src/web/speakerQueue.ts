@@ -3,8 +3,8 @@ import type { SpeakerTiming } from './bridge';
 /** Added to the lead after each gap, so that a slow machine soon stops having them. */
 const LEAD_STEP_MS = 5;
 const MAX_SPARE_MS = 100;
-/** Spare lead is given back at 1 ms in 4 s: gaps are worse than a little delay. */
-const SHED_PER_MS = 1 / 4000;
+/** After this long, half of the lead that was never needed is given back. */
+const REVIEW_MS = 1500;
 
 /**
  * The few blocks between the worker and the speaker. The device takes `burstMs` of sound at a time and messages
@@ -20,10 +20,21 @@ export function createSpeakerQueue(
   let queuedSamples = 0;
   let awaitedBlocks = 0;
   let spareMs = 0;
+  let unneededMs = Infinity;
+  let sinceReviewMs = 0;
   let starvedMs = 0;
   let flowing = false;
   const toMs = (samples: number) => (samples * 1000) / rateHz;
   const leadMs = () => toMs(queuedSamples) + awaitedBlocks * blockMs;
+
+  function review(playedMs: number): void {
+    unneededMs = Math.min(unneededMs, toMs(queuedSamples));
+    sinceReviewMs += playedMs;
+    if (sinceReviewMs < REVIEW_MS) return;
+    spareMs = Math.max(0, spareMs - unneededMs / 2);
+    unneededMs = Infinity;
+    sinceReviewMs = 0;
+  }
 
   return {
     add(block: Float32Array): void {
@@ -45,7 +56,7 @@ export function createSpeakerQueue(
 
       const whole = filled === output.length;
       if (flowing && !whole) spareMs = Math.min(MAX_SPARE_MS, spareMs + LEAD_STEP_MS);
-      else spareMs = Math.max(0, spareMs - toMs(output.length) * SHED_PER_MS);
+      review(toMs(output.length));
       flowing = whole;
       starvedMs = whole ? 0 : starvedMs + toMs(output.length);
 

@@ -4,11 +4,12 @@ import { loadWasmDsp } from '@gcv/adapters/wasmDsp';
 import { createRideSession } from '@gcv/engine';
 import type { AudioEvent, RideSession } from '@gcv/engine';
 import { expose, wrap } from 'comlink';
+import type { Endpoint } from 'comlink';
 import type { PageApi, PagePorts, WorkerApi } from './bridge';
 import { createWorkerAudio } from './workerAudio';
 
 // Every remote call gives a promise, which these ports either return already or whose result nobody reads.
-const page = wrap(self) as unknown as PageApi;
+const page = wrap(self as Endpoint) as unknown as PageApi;
 
 const audioListeners = new Set<(event: AudioEvent) => void>();
 const networkListeners = new Set<() => void>();
