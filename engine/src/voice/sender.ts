@@ -56,7 +56,7 @@ export function createVoiceSender(dsp: Dsp, listener: VoiceSenderListener): Voic
     // The listener may close the gate, which takes the encoder away.
     while (current.encoder && current.nextBlock + BLOCKS_PER_FRAME <= readyBlocks) {
       const { startsUtterance } = current;
-      const { capturedAtMs } = cleaner.block(current.nextBlock, sent);
+      const { capturedAtMs } = cleaner.block(current.nextBlock);
       for (let offset = 0; offset < frame.length; offset += AUDIO.blockSamples) {
         frame.set(cleaner.block(current.nextBlock++)[sent], offset);
       }
