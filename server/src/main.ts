@@ -26,7 +26,7 @@ async function serve(): Promise<void> {
   // Listening from the start means that a signal never cuts the making of the database short.
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
-      setTimeout(() => process.exit(1), STOP_WITHIN_MS).unref();
+      setTimeout(() => process.exit(1), STOP_WITHIN_MS);
       void starting.then((server) => server.close()).then(() => process.exit());
     });
   }
