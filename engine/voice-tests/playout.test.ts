@@ -101,15 +101,27 @@ describe('a gap in the sound', () => {
   const middle = (sound) => sound.subarray(samplesIn(500), samplesIn(2800));
   const largestStep = (sound) => sound.reduce((most, x, i) => Math.max(most, Math.abs(x - (sound[i - 1] ?? x))), 0);
 
-  it('is bridged and then hurried, at the same pitch and level and with no click', () => {
-    const { sound, counts } = listen(sent, { durationMs: 3000, travelMs: stallAt(1000, 30) });
-    expect(counts.concealedMs.late).toBeGreaterThan(10);
-    expect(counts.compressedMs).toBeGreaterThan(10);
-    expect(largestStep(middle(sound))).toBeLessThan(2 * largestStep(hum));
-    for (const stretch of chunks(sound.subarray(samplesIn(900), samplesIn(1400)), samplesIn(50))) {
+  function expectUnbrokenHum(sound, fromMs, toMs) {
+    const part = sound.subarray(samplesIn(fromMs), samplesIn(toMs));
+    expect(largestStep(part)).toBeLessThan(2 * largestStep(hum));
+    for (const stretch of chunks(part, samplesIn(50))) {
       expect(findSound(stretch, hum, 300).likeness).toBeGreaterThan(0.98);
       expect(Math.abs(levelDb(stretch) - levelDb(hum))).toBeLessThan(1.5);
     }
+  }
+
+  it('is bridged in place when it is short, at the same pitch and level and with no click', () => {
+    const { sound, counts } = listen(sent, { durationMs: 3000, travelMs: stallAt(1000, 30) });
+    expect(counts.concealedMs.late).toBeGreaterThan(AUDIO.frameMs);
+    expect([counts.droppedFrames.late, counts.compressedMs]).toEqual([1, 0]);
+    expectUnbrokenHum(sound, 900, 1400);
+  });
+
+  it('is made up for by hurrying when it is longer, with nothing lost and at the same pitch', () => {
+    const { sound, counts } = listen(sent, { durationMs: 3000, travelMs: stallAt(1000, 200) });
+    expect(Object.values(counts.droppedFrames)).toEqual([0, 0, 0, 0, 0, 0]);
+    expect(counts.compressedMs).toBeGreaterThan(200 - AUDIO.blockMs);
+    expectUnbrokenHum(sound, 1210, 2200);
   });
 
   it('fades to silence when it lasts, and comes back with no click', () => {

@@ -12,6 +12,8 @@ import { MAX_LOOK_BACK_BLOCKS } from './utterance';
 
 /** An utterance opens with a burst of frames that the sender had been holding. */
 const LOOK_BACK_FRAMES = Math.ceil(((MAX_LOOK_BACK_BLOCKS + CLEANING_DELAY_BLOCKS) * AUDIO.blockMs) / AUDIO.frameMs);
+/** Concealment this short has stood in for the late sound, which is then skipped to keep the talker's rhythm. */
+const MAX_STAND_IN_SAMPLES = 60 * SAMPLES_PER_MS;
 /** As much sound as can be hurried through within a second. Of a longer backlog, the oldest is dropped. */
 const MAX_BACKLOG_MS = 240;
 /** Speech runs at most this much faster: for a syllable or two with a small excess, and brisker with a large one. */
@@ -84,13 +86,18 @@ export class Playout {
       const isQuiet = queue.isQuiet(frame);
       // A gap before an utterance or in a pause hides no speech.
       if (isQuiet || frame.position === 0) this.gapSamples = 0;
+      const replacedSamples = this.replacedSamples(frame, excessSamples);
       if (playsAtMs - frame.capturedAtMs > AUDIO.maxFrameAgeMs) queue.dropFirst('stale');
+      else if (replacedSamples >= AUDIO.frameSamples) this.dropReplacedFrame();
       else if (isQuiet && excessSamples >= AUDIO.frameSamples) queue.dropFirst('quiet');
       else if (this.isBacklogged(excessSamples)) queue.dropFirst('backlog');
       // Delay grows only where the wait cannot be heard: in the middle of a word, an early frame just plays.
       else if (excessSamples < 0 && (isQuiet || !frame.follows || this.gapSamples > 0)) return false;
       else {
-        this.play(frame, excessSamples, playsAtMs + offset / SAMPLES_PER_MS);
+        const skippedSamples = isQuiet ? Math.max(0, excessSamples) : replacedSamples;
+        this.hasSkipped ||= skippedSamples > 0;
+        const start = isQuiet || skippedSamples > 0 ? skippedSamples : this.compress(frame, excessSamples);
+        this.play(frame, start, playsAtMs + offset / SAMPLES_PER_MS);
         return true;
       }
       this.hasSkipped = true;
@@ -98,15 +105,26 @@ export class Playout {
     return false;
   }
 
+  /** How much of the waiting sound the concealment has replaced. None if skipping it would only run dry again. */
+  private replacedSamples({ follows }: DecodedFrame, excessSamples: number): number {
+    const spareSamples = (this.queue.frames.length - 1) * AUDIO.frameSamples;
+    if (!follows || this.gapSamples > Math.min(spareSamples, MAX_STAND_IN_SAMPLES)) return 0;
+    return Math.max(0, Math.min(this.gapSamples, excessSamples));
+  }
+
+  private dropReplacedFrame(): void {
+    this.queue.dropFirst('late');
+    this.gapSamples -= AUDIO.frameSamples;
+    this.counts.concealedMs.late += AUDIO.frameMs;
+  }
+
   private isBacklogged(excessSamples: number): boolean {
     return excessSamples > MAX_BACKLOG_MS * SAMPLES_PER_MS && this.queue.soundMs() > MAX_BACKLOG_MS;
   }
 
-  private play(frame: DecodedFrame, excessSamples: number, playsAtMs: number): void {
+  private play(frame: DecodedFrame, start: number, playsAtMs: number): void {
     const { counts, queue } = this;
-    const isQuiet = queue.isQuiet(frame);
-    const start = isQuiet ? Math.max(0, excessSamples) : this.compress(frame, excessSamples);
-    this.playhead.play(frame.samples, start, frame.follows && !this.hasSkipped && !(isQuiet && start > 0));
+    this.playhead.play(frame.samples, start, frame.follows && !this.hasSkipped);
     this.heard.notePlayed(frame, playsAtMs);
     this.delayMs = playsAtMs - frame.capturedAtMs - start / SAMPLES_PER_MS;
 

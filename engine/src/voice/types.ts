@@ -26,6 +26,8 @@ export interface PlayoutCounts {
   droppedFrames: {
     /** Over a second old. */
     stale: number;
+    /** Its time had been filled by concealment. */
+    late: number;
     duplicate: number;
     undecodable: number;
     /** Sound given up to catch up after a stall. */
