@@ -64,15 +64,20 @@ export async function startHeadless(serverUrl: string, token: string, clock: Clo
     ...options.ports,
   });
 
-  return {
-    session,
-    /** Starts a recording of the speaker. The function it gives ends it. */
-    record(): () => Float32Array {
-      const blocks: Float32Array[] = (recording = []);
-      return () => {
-        recording = undefined;
-        return join(...blocks);
-      };
-    },
-  };
+  /** Starts a recording of the speaker. The function it gives ends it. */
+  function record(): () => Float32Array {
+    const blocks: Float32Array[] = (recording = []);
+    return () => {
+      recording = undefined;
+      return join(...blocks);
+    };
+  }
+
+  /** The next stretch of what goes to the speaker. */
+  function listen(durationMs: number): Promise<Float32Array> {
+    const end = record();
+    return new Promise((resolve) => clock.after(durationMs, () => resolve(end())));
+  }
+
+  return { session, record, listen };
 }

@@ -74,7 +74,8 @@ export function createPageDevice({ onEvent, onWorkerHung }: DeviceListener): Pag
     track.enabled = !muted;
 
     // Made second, because browsers let a page that is capturing play without a tap, as it must after a reload.
-    const context = new AudioContext({ latencyHint: 'interactive' });
+    // `balanced` is the buffer size of a call, which keeps step with the echo canceller's 10 ms.
+    const context = new AudioContext({ latencyHint: 'balanced' });
     signal.addEventListener('abort', () => void context.close());
     await context.audioWorklet.addModule(`${SCRIPT_FOLDER}/worklet.js`);
     await Promise.race([context.resume(), new Promise((resolve) => setTimeout(resolve, RESUME_WITHIN_MS))]);

@@ -3,7 +3,6 @@ import { AUDIO } from '@gcv/protocol';
 import type { AudioLines, PageDevice } from './bridge';
 import { createCaptureBlocks } from './captureBlocks';
 import { createResampler } from './resampler';
-import { createTimeline } from './timeline';
 
 type OnPiece = ReturnType<typeof createCaptureBlocks>;
 
@@ -27,11 +26,8 @@ function readMicrophone({ microphone, sampleRateHz }: AudioLines, onPiece: OnPie
 function feedSpeaker({ speaker, sampleRateHz }: AudioLines, clock: Clock, stream: AudioStream): Cancel {
   const block = new Float32Array(AUDIO.blockSamples);
   const resample = createResampler(AUDIO.sampleRateHz, sampleRateHz);
-  const timeline = createTimeline();
-  let renderedMs = 0;
   speaker.onmessage = ({ data: playsInMs }: MessageEvent<number>) => {
-    stream.render(block, timeline(renderedMs, clock.nowMs() + playsInMs));
-    renderedMs += AUDIO.blockMs;
+    stream.render(block, clock.nowMs() + playsInMs);
     speaker.postMessage(resample(block));
   };
   return () => (speaker.onmessage = null);
