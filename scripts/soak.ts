@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AUDIO, LINK, RIDE } from '@gcv/protocol';
 import { report } from '../bench/report';
-import { apiCaller } from '../server/testing';
+import { apiCaller, outcomeOf } from '../server/testing';
 import { LinkedRider, storePack } from '../server/testing/linkedRider';
 import { startMeasuredServer } from '../server/testing/measuredServer';
 
@@ -43,7 +43,8 @@ async function soakRide() {
   async function rejoin(seat: number) {
     const [phone, { token }] = [phones[seat]!, riders[seat]!];
     await new Promise((left) => phone.link.leave(left));
-    await apiCaller(server.url, token)('askToJoin', { rideId });
+    const ask = () => outcomeOf(apiCaller(server.url, token)('askToJoin', { rideId }));
+    for (let tries = 0; tries < 3 && (await ask()) !== 'ok'; tries++) counts.failedJoins++;
     counts.earlierFramesHeard += phone.heardFrames;
     phones[seat] = new LinkedRider(server.url, token, rideId);
     const request = () => host.roster?.requests.find(({ displayName }) => displayName === `Rider ${seat}`);

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
-import { BINARY_EVENT, socketParser } from '@gcv/adapters/socketParser';
+import { socketParser } from '@gcv/adapters/socketParser';
 import { RideHub } from '@gcv/engine';
-import { helloSchema, LIMITS, type EventReply, type Hello, type Refusal } from '@gcv/protocol';
+import { helloSchema, LIMITS, type Hello, type Refusal } from '@gcv/protocol';
 import proxyAddress from 'proxy-addr';
 import { Server, type Socket } from 'socket.io';
 import type { ServerContext } from '../context';
@@ -10,7 +10,7 @@ import { subscriberOf } from '../middleware/ip-limit.middleware';
 import { authenticate, type Caller } from '../services/session.service';
 import { guardConnection, hangUp } from './guard';
 import type { Hubs } from './hubs';
-import { peerOf } from './peer';
+import { deliver, peerOf } from './peer';
 
 /** The ride's own heartbeat finds a lost rider in seconds. These pings only clear away what nothing else has. */
 const ENGINE_PING_MS = 600_000;
@@ -120,16 +120,7 @@ export class Gateway {
       },
     };
     this.admitted.add(rider);
-    socket.onAny((name: unknown, payload: unknown, reply: unknown) => {
-      if (name === BINARY_EVENT) inbox.onPacket(payload as Uint8Array);
-      else
-        inbox.onEvent(name, payload, typeof reply === 'function' ? (reply as (reply: EventReply) => void) : undefined);
-    });
-    // A malformed message also closes the socket, which is all that needs doing.
-    socket.on('error', () => undefined);
-    socket.on('disconnect', () => {
-      this.admitted.delete(rider);
-      inbox.onClose();
-    });
+    socket.on('disconnect', () => this.admitted.delete(rider));
+    deliver(socket, inbox);
   }
 }

@@ -1,4 +1,7 @@
-import type { Peer } from '@gcv/engine';
+import type { EventEmitter } from 'node:events';
+import { BINARY_EVENT } from '@gcv/adapters/socketParser';
+import type { Peer, PeerInbox } from '@gcv/engine';
+import type { EventReply } from '@gcv/protocol';
 import type { Socket } from 'socket.io';
 import { hangUp } from './guard';
 
@@ -22,19 +25,70 @@ function frameOf(bytes: Uint8Array): Buffer {
   return (lastFrame = frame);
 }
 
+const flushesDue: (() => void)[] = [];
+
+function flushAll(): void {
+  for (const flush of flushesDue.splice(0)) flush();
+}
+
+/**
+ * Packets go straight to the socket, in one write at the end of the event loop's turn. An idle server's turn holds one
+ * frame; a busy one's holds many, and then makes fewer writes just when it is short of time.
+ */
 export function peerOf(socket: Socket): Peer {
   const { conn } = socket;
   const tcp = socket.request.socket;
+  let held: Buffer | undefined;
+
+  function flush() {
+    if (held && conn.readyState === 'open') tcp.write(held);
+    held = undefined;
+  }
+
   return {
-    emit: ({ name, payload }) => void socket.emit(name, payload),
+    emit({ name, payload }) {
+      flush();
+      socket.emit(name, payload);
+    },
     sendPacket(bytes) {
-      // Straight to the socket, unless that would overtake an event that Engine.IO still holds.
-      if (conn.transport.writable && socket.connected) tcp.write(frameOf(bytes));
-      else conn.write(bytes);
+      if (held) {
+        held = Buffer.concat([held, frameOf(bytes)]);
+      } else if (conn.transport.writable) {
+        held = frameOf(bytes);
+        if (flushesDue.push(flush) === 1) setImmediate(flushAll);
+      } else {
+        // Engine.IO is holding events back, and this must not overtake them.
+        conn.write(bytes);
+      }
     },
     close() {
+      flush();
       socket.disconnect();
       hangUp(conn);
     },
   };
+}
+
+/** Passes all that a socket receives to its hub, in order. */
+export function deliver(socket: Socket, inbox: PeerInbox): void {
+  socket.onAny((name: unknown, payload: unknown, reply: unknown) => {
+    if (name === BINARY_EVENT) inbox.onPacket(payload as Uint8Array);
+    else inbox.onEvent(name, payload, typeof reply === 'function' ? (reply as (reply: EventReply) => void) : undefined);
+  });
+  // A malformed message also closes the socket, which is all that needs doing.
+  socket.on('error', () => undefined);
+  socket.on('disconnect', () => inbox.onClose());
+
+  // Packets skip Engine.IO and Socket.IO. Those hand an event over only on the next tick, so until then packets take
+  // the long way too: a frame must never overtake a mute.
+  const { websocket } = socket.request as unknown as { websocket: EventEmitter };
+  const [theLongWay] = websocket.listeners('message');
+  let isEventUnderWay = false;
+  websocket.removeAllListeners('message').on('message', (data: Buffer, isBinary: boolean) => {
+    if (isBinary && !isEventUnderWay) return inbox.onPacket(data);
+    theLongWay!(data, isBinary);
+    if (isBinary) return;
+    isEventUnderWay = true;
+    process.nextTick(() => (isEventUnderWay = false));
+  });
 }
