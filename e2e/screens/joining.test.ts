@@ -30,6 +30,8 @@ test('acceptance check 1: the rider who creates "Sunday Loop" hosts it, and it i
 
   await button(page, 'Refresh').click();
   expect(await page.getByRole('listitem').innerText()).toMatch(/^Sunday Loop\s+1 rider\s+6 km\s+Ask to join$/);
+  await host.page.goBack();
+  await button(host.page, 'Active ride').waitFor();
   expect(host.pageErrors).toEqual([]);
 });
 

@@ -51,8 +51,7 @@ test('a tap does not leave, a keyboard does after a question, and a new host is 
 test('trying to start a second ride leaves the first alone', async () => {
   await packOf(stage(), 'Only One', ['Ana']);
   const { page } = await riderIn('only one');
-  await page.goBack();
-  await button(page, 'Start a ride').click();
+  for (const step of ['Back', 'Start a ride']) await button(page, step).click();
   await submit(page, 'Ride name', 'Another', 'Create ride');
   await sees(page, 'You are already in a ride');
   for (const step of ['Close', 'Active ride']) await button(page, step).click();

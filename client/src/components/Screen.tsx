@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { clearNotice, useNoticeStore } from '../store/noticeStore';
 import { BAR_TEXT_SCALE } from '../theme/typography';
-import { goBack } from '../utils/navigation';
+import { goBack, goHome } from '../utils/navigation';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ interface Props {
   /** With no title there is no header bar. */
   title?: string;
   subtitle?: string;
-  exit?: 'back' | 'close';
+  exit?: keyof typeof EXITS;
   actions?: ReactNode;
   /** False when the content scrolls by itself. */
   scrolls?: boolean;
@@ -24,7 +24,11 @@ interface Props {
   children: ReactNode;
 }
 
-const EXITS = { back: { label: 'Back', icon: ChevronLeft }, close: { label: 'Close', icon: X } };
+const EXITS = {
+  back: { label: 'Back', icon: ChevronLeft, onPress: goBack },
+  close: { label: 'Close', icon: X, onPress: goBack },
+  home: { label: 'Back', icon: ChevronLeft, onPress: goHome },
+};
 const COLUMN = 'w-full max-w-xl self-center';
 
 /** The frame of every screen: header, the current notice, content clear of the notch and keyboard, and a footer. */
@@ -36,7 +40,7 @@ export function Screen({ title, subtitle, exit, actions, scrolls = true, footer,
       {title !== undefined && (
         <SafeAreaView edges={['top', 'left', 'right']} className="border-b border-line bg-surface">
           <View className={`min-h-16 flex-row items-center pr-1 ${COLUMN} ${exit ? '' : 'pl-4'}`}>
-            {exit && <IconButton {...EXITS[exit]} onPress={goBack} />}
+            {exit && <IconButton {...EXITS[exit]} />}
             <View className="flex-1 py-1">
               <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
                 {title}

@@ -8,6 +8,11 @@ export function goTo(href: Href) {
   router.navigate(href);
 }
 
+export function goHome() {
+  clearNotice();
+  router.dismissTo('/');
+}
+
 export function goBack() {
   clearNotice();
   // A page opened by its address has nothing to go back to.

@@ -20,7 +20,7 @@ export function ActiveRideScreen() {
     <Screen
       title={name ?? ''}
       subtitle={riderCount === 0 ? 'Connecting…' : `${countOf(riderCount, 'rider')}${isHost ? ' · You host' : ''}`}
-      exit="back"
+      exit="home"
       scrolls={false}
       actions={
         <>

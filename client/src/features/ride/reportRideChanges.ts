@@ -1,6 +1,7 @@
 import { ENDING_MESSAGES, type Snapshot } from '@gcv/engine';
 import { recheckAccount } from '../../api/refreshAccount';
 import { rideSession } from '../../runtime/session';
+import { push } from '../../services/push';
 import { setAccount, useAccountStore } from '../../store/accountStore';
 import { showNotice } from '../../store/noticeStore';
 import { isInRide } from '../../store/rideStore';
@@ -14,6 +15,8 @@ export function reportRideChanges(now: Snapshot, before: Snapshot) {
   if (now.isHost && !before.isHost && before.riders.length > 0) {
     showNotice({ tone: 'primary', title: 'You are now the host', hint: 'Requests to join come to you.' });
   }
+  // Any rider may become the host, and Android's lock-screen controls are a notification too.
+  if (isInRide(now) && !isInRide(before)) void push.register();
   const { account } = useAccountStore.getState();
   if (account && isInRide(before) && !isInRide(now)) {
     setAccount({ ...account, activeRide: null, awaitedRide: null });

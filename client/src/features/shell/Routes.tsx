@@ -1,11 +1,9 @@
-import { Stack, router, useNavigationContainerRef } from 'expo-router';
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Stack } from 'expo-router';
 import { useReducedMotion } from 'react-native-reanimated';
-import { push } from '../../services/push';
 import { useAccountStore } from '../../store/accountStore';
 import { isInRide, useRide } from '../../store/rideStore';
 import { usePalette } from '../../theme/usePalette';
+import { useRideNavigation } from './hooks/useRideNavigation';
 import { stageOf } from './stage';
 
 /** Which screens exist follows from the account and the ride, so no address or link gets round a step. */
@@ -17,27 +15,7 @@ export function Routes() {
   const rising = { animation: reducedMotion ? 'fade' : 'slide_from_bottom' } as const;
   const admitted = stage === 'admitted';
 
-  // The router does not notice a stack that mounts late, as this one does. Until told, it leaves a browser with the
-  // address that was asked for, and with a first history entry that restarts the app on Back.
-  const navigation = useNavigationContainerRef();
-  useEffect(() => {
-    if (Platform.OS === 'web' && navigation.isReady()) navigation.resetRoot(navigation.getRootState());
-  }, [navigation]);
-
-  useEffect(() => {
-    if (!admitted) return;
-    if (phase === 'waiting') router.navigate('/ride/waiting');
-    if (phase === 'riding') {
-      // Back from the ride leads Home, not to the form or list that led into it.
-      if (router.canDismiss()) router.dismissAll();
-      router.navigate('/ride');
-    }
-  }, [admitted, phase]);
-
-  // Any rider may become the host, and Android's lock-screen controls are a notification too.
-  useEffect(() => {
-    if (inRide) void push.register();
-  }, [inRide]);
+  useRideNavigation(admitted);
 
   return (
     <Stack
