@@ -1,11 +1,14 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { ensureDebianPackages } from '../../scripts/tools';
 import { ktlint } from './tools/kotlin';
 import { run, sourceFiles } from './tools/run';
 import { swiftc } from './tools/swift';
+
+// The first use of a tool installs it.
+vi.setConfig({ testTimeout: 900_000 });
 
 const folder = mkdtempSync(join(tmpdir(), 'sources-'));
 afterAll(() => rmSync(folder, { recursive: true }));

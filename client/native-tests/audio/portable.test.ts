@@ -1,10 +1,13 @@
 import { mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { MODULE_DIR, compileModule, link } from '../host/build';
 import { javaHome, kotlin, kotlinc } from '../tools/kotlin';
 import { runSwiftProgram, swiftc } from '../tools/swift';
+
+// The first use of a tool installs it.
+vi.setConfig({ testTimeout: 900_000 });
 
 const folder = mkdtempSync(join(tmpdir(), 'ride-audio-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -36,4 +39,4 @@ test('the Kotlin that needs no SDK compiles, and runs against the real JNI libra
     'expo.modules.rideaudio.PortableTestKt',
   ]);
   expect(output.trim().split('\n')).toHaveLength(5);
-}, 600_000);
+});

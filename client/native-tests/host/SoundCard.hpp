@@ -17,7 +17,8 @@ class SoundCard {
 public:
   /** The microphone plays `sound` round and round, at `rateHz`, times `gain`. */
   SoundCard(std::vector<float> sound, double rateHz)
-      : microphone_([this, sound = std::move(sound), rateHz] { capture(sound, rateHz); }), speaker_([this] { render(); }) {}
+      : microphone_([this, sound = std::move(sound), rateHz] { capture(sound, rateHz); }),
+        speaker_([this] { render(); }) {}
 
   /** Stops the card, and returns all that its speaker played. */
   std::vector<float> stop() {
@@ -49,7 +50,8 @@ private:
     everyBuffer(rateHz, [&](std::vector<float>& buffer) {
       const Time::time_point begun = Time::now();
       for (float& sample : buffer) sample = gain * sound[position++ % sound.size()];
-      const double ageMs = std::chrono::duration<double, std::milli>(Time::now() - begun).count() + buffer.size() * 1e3 / rateHz;
+      const double ageMs =
+          std::chrono::duration<double, std::milli>(Time::now() - begun).count() + buffer.size() * 1e3 / rateHz;
       inAudioCallback = true;
       ride_audio_capture(buffer.data(), buffer.size(), rateHz, ageMs);
       inAudioCallback = false;

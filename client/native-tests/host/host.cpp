@@ -33,7 +33,9 @@ extern "C" {
 int __real_pthread_mutex_lock(pthread_mutex_t*);
 void* __real__Znwm(size_t);
 void* __real_malloc(size_t);
-int __wrap_pthread_mutex_lock(pthread_mutex_t* mutex) { return audioThreadFaults += inAudioCallback, __real_pthread_mutex_lock(mutex); }
+int __wrap_pthread_mutex_lock(pthread_mutex_t* mutex) {
+  return audioThreadFaults += inAudioCallback, __real_pthread_mutex_lock(mutex);
+}
 void* __wrap__Znwm(size_t bytes) { return audioThreadFaults += inAudioCallback, __real__Znwm(bytes); }
 void* __wrap_malloc(size_t bytes) { return audioThreadFaults += inAudioCallback, __real_malloc(bytes); }
 }
@@ -98,7 +100,8 @@ int main(int, char** arguments) {
         if constexpr (std::is_void_v<decltype(body(args))>) return body(args), jsi::Value();
         else return body(args);
       };
-      host.setProperty(js, name, jsi::Function::createFromHostFunction(js, jsi::PropNameID::forAscii(js, name), 0, call));
+      host.setProperty(js, name,
+                       jsi::Function::createFromHostFunction(js, jsi::PropNameID::forAscii(js, name), 0, call));
     };
     using Args = const jsi::Value*;
     define("input", [&](Args) { return jsi::String::createFromUtf8(js, readFile(arguments[2])); });
@@ -113,11 +116,13 @@ int main(int, char** arguments) {
       return arrayOf(js, samples);
     });
     define("muteFromSystem", [](Args) { std::thread(ride_audio_mute_from_system).join(); });
-    define("startCard", [&](Args args) { card = std::make_unique<SoundCard>(samplesOf(js, args[0]), args[1].asNumber()); });
+    define("startCard",
+           [&](Args args) { card = std::make_unique<SoundCard>(samplesOf(js, args[0]), args[1].asNumber()); });
     define("setCardGain", [&](Args args) { card->gain = args[0].asNumber(); });
     define("stopCard", [&](Args) { return arrayOf(js, card->stop()); });
     define("audioThreadFaults", [](Args) { return audioThreadFaults.load(); });
-    define("lockOnAudioThread", [](Args) { inAudioCallback = true, ride_audio_mute_from_system(), inAudioCallback = false; });
+    define("lockOnAudioThread",
+           [](Args) { inAudioCallback = true, ride_audio_mute_from_system(), inAudioCallback = false; });
     js.global().setProperty(js, "host", host);
   }
 

@@ -10,7 +10,8 @@
 using namespace ride_audio;
 
 int main(int, char** arguments) {
-  const int pullSamples = std::atoi(arguments[1]), stallMs = std::atoi(arguments[2]), stallEveryMs = std::atoi(arguments[3]);
+  const int pullSamples = std::atoi(arguments[1]), stallMs = std::atoi(arguments[2]),
+            stallEveryMs = std::atoi(arguments[3]);
   constexpr double kLatencyMs = 25;
   static PlayoutTimeline timeline;
   std::vector<float> out(pullSamples);
@@ -47,6 +48,6 @@ int main(int, char** arguments) {
 
   const bool wantedWhenStopped = timeline.nextPlaysAtMs(61'000).has_value();
   timeline.pull(out, 61'000, 61'000);
-  std::printf(R"({"gaps":%d,"aheadMs":%f,"worstErrorMs":%f,"wantedWhenStopped":%d,"playedStale":%d})", gaps,
-              aheadMs, worstErrorMs, wantedWhenStopped, out[0] != 0);
+  std::printf(R"({"gaps":%d,"aheadMs":%f,"worstErrorMs":%f,"wantedWhenStopped":%d,"playedStale":%d})", gaps, aheadMs,
+              worstErrorMs, wantedWhenStopped, out[0] != 0);
 }
