@@ -1,3 +1,5 @@
+import libsamplerate from '@alexanderolsen/libsamplerate-js';
+
 /** libsamplerate's widest ratio is 256, from here to 48 kHz. No voice fits in a lower rate anyway. */
 export const MIN_RATE_HZ = 200;
 export const MAX_RATE_HZ = 3_072_000;
@@ -9,8 +11,6 @@ const CHUNK_SAMPLES = 2048;
 /** Band-limited resampling that keeps the sound's length and timing. */
 export async function resample(sound: Float32Array, fromHz: number, toHz: number): Promise<Float32Array> {
   if (fromHz === toHz) return sound;
-  // Two megabytes that most runs never need.
-  const { default: libsamplerate } = await import('@alexanderolsen/libsamplerate-js');
   const divisor = 2 ** Math.max(0, Math.ceil(Math.log2(fromHz / WRAPPER_MAX_RATE_HZ)));
   const converter = await libsamplerate.create(1, fromHz / divisor, toHz / divisor, {
     converterType: libsamplerate.ConverterType.SRC_SINC_MEDIUM_QUALITY,
