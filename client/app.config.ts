@@ -2,7 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import { FIREBASE_PACKAGES, firebaseFiles } from './firebase';
 import { version } from './package.json';
 
-const { APP_ID = 'org.example.groupcyclingvoice', APPLE_TEAM_ID, EXPO_PUBLIC_SERVER_URL } = process.env;
+const APP_ID = process.env.APP_ID || 'org.example.groupcyclingvoice';
+const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
+const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL?.trim() ?? '';
 
 // The theme's dark page and primary colours. Expo cannot load the theme's TypeScript from here.
 const SLATE = '#0f172a';
@@ -72,7 +74,7 @@ const config: ExpoConfig = {
         // Android 12 is the first that routes a call to any kind of headset with one function.
         android: {
           minSdkVersion: 31,
-          usesCleartextTraffic: EXPO_PUBLIC_SERVER_URL?.trim().startsWith('http:') ?? false,
+          usesCleartextTraffic: SERVER_URL.startsWith('http:'),
         },
       },
     ],

@@ -1,5 +1,5 @@
 import { VirtualClock } from '@gcv/engine/testing';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { fakeRideAudio } from '../../testing/fakeRideAudio';
 import { createNativeClock } from './nativeClock';
