@@ -12,7 +12,8 @@ const isPacking = npm_package_resolved && !inherited._PACOTE_NO_PREPARE_;
 
 /**
  * With `--global`, that inner install wrongly links the clone into the global folder. npm would unpack through the
- * link and then delete the clone, leaving no command.
+ * link and then delete the clone, leaving no command. Making the link also wipes any libraries being unpacked there,
+ * which is why package.json bundles them.
  */
 function replaceLinkToClone() {
   const target = join(execSync('npm root --global', { encoding: 'utf8' }).trim(), npm_package_name);
