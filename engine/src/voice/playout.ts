@@ -107,7 +107,7 @@ export class Playout {
 
   /** How much of the waiting sound the concealment has replaced. None if skipping it would only run dry again. */
   private replacedSamples({ follows }: DecodedFrame, excessSamples: number): number {
-    const spareSamples = (this.queue.frames.length - 1) * AUDIO.frameSamples;
+    const spareSamples = this.queue.frames.length * AUDIO.frameSamples - AUDIO.blockSamples;
     if (!follows || this.gapSamples > Math.min(spareSamples, MAX_STAND_IN_SAMPLES)) return 0;
     return Math.max(0, Math.min(this.gapSamples, excessSamples));
   }
