@@ -87,6 +87,40 @@ describe('a ride on the road', () => {
     expect(heard.at(-1) - heard[0]).toBe((heard.length - 1) * 10);
   });
 
+  it.each([
+    ['is reported', false, 400],
+    ['nobody reports', true, 1100],
+  ])('has voice both ways again soon after a change of address that %s', async (_, unreported, withinMs) => {
+    const { ride, phones } = await settledRide(['Sam', 'Ana']);
+    for (const { audio } of phones) audio.microphone = hum();
+    await ride.advance(2000);
+    const heard = phones.map((phone) => watchSoundHeard(phone, ride.clock));
+    await ride.advance(100);
+    phones[0].network.handOver({ unreported });
+    await ride.advance(3000);
+    for (const atMs of heard) {
+      expect(Math.max(...atMs.slice(1).map((each, index) => each - atMs[index]))).toBeLessThan(withinMs);
+      expect(atMs.at(-1)).toBeGreaterThan(ride.clock.nowMs() - 20);
+    }
+    expect(phones[0].cues).toEqual([]);
+  });
+
+  it('loses nothing of the pack to a false report of a new network, even if no new socket can be had', async () => {
+    const {
+      ride,
+      phones: [sam, ana],
+    } = await settledRide(['Sam', 'Ana']);
+    ana.audio.microphone = hum();
+    await ride.advance(2000);
+    const heard = watchSoundHeard(sam, ride.clock);
+    sam.network.reportChange();
+    await ride.advance(2000);
+    ride.server.accept = () => ({ code: 'unavailable' });
+    sam.network.reportChange();
+    await ride.advance(8000);
+    expect([heard.length, sam.network.dialsAtMs.length, sam.cues]).toEqual([1000, 3, []]);
+  });
+
   it('sends nothing but heartbeats while nobody talks', async () => {
     const {
       ride,

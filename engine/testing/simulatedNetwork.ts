@@ -38,7 +38,7 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
   private address = 0;
   private readonly stalledUntilMs = { up: 0, down: 0 };
   private readonly changeListeners = new Set<() => void>();
-  private latest: (Record<Direction, Pipe> & { fail(): void }) | null = null;
+  private readonly openSockets = new Set<Record<Direction, Pipe> & { fail(): void }>();
 
   constructor(
     private readonly clock: Clock,
@@ -65,8 +65,7 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
   enterAirplaneMode(): void {
     this.mode = 'airplane';
     this.address++;
-    const { latest } = this;
-    this.clock.after(0, () => latest?.fail());
+    for (const { fail } of this.openSockets) this.clock.after(0, fail);
   }
 
   restore(): void {
@@ -75,9 +74,13 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
     if (regained) this.handOver();
   }
 
-  /** A new address: old sockets hang at both ends, and the phone is told of the change. */
-  handOver(): void {
+  /** A new address: old sockets hang at both ends. */
+  handOver({ unreported = false } = {}): void {
     this.address++;
+    if (!unreported) this.reportChange();
+  }
+
+  reportChange(): void {
     for (const listener of [...this.changeListeners]) listener();
   }
 
@@ -86,7 +89,7 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
   }
 
   backlog(direction: Direction): number {
-    return this.latest?.[direction].backlog ?? 0;
+    return [...this.openSockets].reduce((sum, socket) => sum + socket[direction].backlog, 0);
   }
 
   onChange(listener: () => void): Cancel {
@@ -97,14 +100,12 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
   dial(_serverUrl: string, hello: Hello, listener: ConnectionListener): Connection {
     const { clock } = this;
     const [up, down] = [this.newPipe('up'), this.newPipe('down')];
-    let open = true;
     let inbox: PeerInbox | null = null;
-    const toPhone = (deliver: () => void) => down.send(() => open && deliver());
+    const toPhone = (deliver: () => void) => down.send(() => this.openSockets.has(socket) && deliver());
     const fail = (refusal?: Refusal) => {
-      if (!open) return;
-      open = false;
-      listener.onClose(refusal);
+      if (this.openSockets.delete(socket)) listener.onClose(refusal);
     };
+    const socket = { up, down, fail };
     const peer: Peer = {
       emit(event) {
         const copy = overTheWire(event);
@@ -124,7 +125,7 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
     };
 
     this.dialsAtMs.push(clock.nowMs());
-    this.latest = { up, down, fail };
+    this.openSockets.add(socket);
     if (this.mode === 'airplane') clock.after(0, fail);
     else shakeHands(HANDSHAKE_TRIPS);
     return {
@@ -137,8 +138,8 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
         this.onSent({ atMs: clock.nowMs(), type: 'packet', packet: decodePacket(bytes)! });
         up.send(() => inbox?.onPacket(bytes.slice()));
       },
-      close() {
-        open = false;
+      close: () => {
+        this.openSockets.delete(socket);
         up.send(() => inbox?.onClose());
       },
     };

@@ -1,5 +1,16 @@
 import { DEFAULT_SETTINGS, createRideSession } from '../src';
-import type { Clock, Command, Cue, Outcome, PushMessage, RideSession, SessionPorts, Settings, Snapshot } from '../src';
+import type {
+  Clock,
+  Command,
+  Connection,
+  Cue,
+  Outcome,
+  PushMessage,
+  RideSession,
+  SessionPorts,
+  Settings,
+  Snapshot,
+} from '../src';
 import { FakeAudioDevice } from './fakeAudioDevice';
 import type { SimulatedNetwork } from './simulatedNetwork';
 
@@ -63,10 +74,10 @@ export class SimulatedPhone {
   private launch(): void {
     const { network } = this;
     let alive = true;
-    let hangUp = () => {};
+    const connections: Connection[] = [];
     this.kill = () => {
       alive = false;
-      hangUp();
+      for (const connection of connections) connection.close();
     };
     const clock: Clock = {
       nowMs: () => this.clock.nowMs(),
@@ -84,8 +95,8 @@ export class SimulatedPhone {
       transport: {
         dial(serverUrl, hello, listener) {
           const connection = network.dial(serverUrl, hello, listener);
-          hangUp = connection.close;
-          if (!alive) hangUp();
+          connections.push(connection);
+          if (!alive) connection.close();
           return connection;
         },
       },

@@ -1,5 +1,14 @@
 import { AUDIO, LINK, decodePacket, encodePacket, unwrapMs } from '@gcv/protocol';
-import type { EventReply, Hello, Refusal, RiderEventName, RiderEvents, ServerEvent, VoiceFrame } from '@gcv/protocol';
+import type {
+  EventReply,
+  Hello,
+  OwnPresence,
+  Refusal,
+  RiderEventName,
+  RiderEvents,
+  ServerEvent,
+  VoiceFrame,
+} from '@gcv/protocol';
 import type { Clock, Connection, Transport } from '../ports';
 import { Timer } from '../timer';
 import type { ServerTime } from './serverTime';
@@ -7,7 +16,14 @@ import { VoiceWindow } from './voiceWindow';
 
 export const UNAVAILABLE: EventReply = { ok: false, code: 'unavailable' };
 
+/** An answer is due within a round trip and a receipt's delay. This leaves room for one lost segment as well. */
+const OVERDUE_AFTER_MS = 500;
+
 export interface ChannelListener {
+  /** The server has admitted this socket. Comes before anything that it carries. */
+  onOpen(): void;
+  /** What was sent has gone unanswered, and nothing else has come. Once for each such silence. */
+  onOverdue(): void;
   /** A round trip has just completed. Hearing voice is no proof that the pack hears us. */
   onAlive(serverNowMs: number): void;
   onEvent(event: ServerEvent): void;
@@ -16,14 +32,16 @@ export interface ChannelListener {
   onClose(refusal?: Refusal): void;
 }
 
-/** One socket, from dial to close: its heartbeat, its back-pressure and the requests that wait on it. */
+/** One socket, from dial to close: its heartbeat, back-pressure and requests. Send nothing before `onOpen`. */
 export class Channel {
-  /** The server has admitted this socket. */
-  isOpen = false;
   readonly dialledAtMs: number;
+  private isOpen = false;
   private readonly connection: Connection;
   private readonly window: VoiceWindow;
   private readonly heartbeat: Timer;
+  private readonly overdue: Timer;
+  private unansweredSinceMs: number | null = null;
+  private presence: OwnPresence;
   private readonly waiting = new Set<(reply: EventReply) => void>();
 
   constructor(
@@ -34,6 +52,8 @@ export class Channel {
   ) {
     this.dialledAtMs = ports.clock.nowMs();
     this.heartbeat = new Timer(ports.clock);
+    this.overdue = new Timer(ports.clock);
+    this.presence = hello;
     this.window = new VoiceWindow(ports.clock, (bytes) => this.connection.sendPacket(bytes));
     this.connection = ports.transport.dial(serverUrl, hello, {
       onEvent: (event) => this.receiveEvent(event),
@@ -43,11 +63,17 @@ export class Channel {
   }
 
   emit<Name extends RiderEventName>(name: Name, payload: RiderEvents[Name]): void {
-    if (this.isOpen) this.connection.emit(name, payload);
+    this.connection.emit(name, payload);
+  }
+
+  /** Sends it unless this socket, in its handshake or since, has said the same. */
+  setPresence(presence: OwnPresence): void {
+    if (presence.muted === this.presence.muted && presence.onCall === this.presence.onCall) return;
+    this.presence = presence;
+    this.emit('presence:set', presence);
   }
 
   request<Name extends RiderEventName>(name: Name, payload: RiderEvents[Name]): Promise<EventReply> {
-    if (!this.isOpen) return Promise.resolve(UNAVAILABLE);
     return new Promise((resolve) => {
       const settle = (reply: EventReply) => {
         cancelTimeout();
@@ -63,13 +89,14 @@ export class Channel {
   /** Sends the frame now or never. */
   sendVoice(frame: Omit<VoiceFrame, 'slot'>): void {
     const nowMs = this.ports.clock.nowMs();
-    if (!this.isOpen || nowMs - frame.capturedAtMs > AUDIO.maxFrameAgeMs || !this.window.admit(nowMs)) return;
+    if (nowMs - frame.capturedAtMs > AUDIO.maxFrameAgeMs || !this.window.admit(nowMs)) return;
     const capturedAtMs = frame.capturedAtMs + this.ports.serverTime.offsetMs;
     this.connection.sendPacket(encodePacket({ ...frame, kind: 'voice', slot: 0, capturedAtMs }));
+    this.expectAnswer();
   }
 
   close(): void {
-    this.isOpen = false;
+    this.overdue.clear();
     this.heartbeat.clear();
     this.window.dispose();
     this.connection.close();
@@ -79,18 +106,37 @@ export class Channel {
   private beat(): void {
     this.heartbeat.set(LINK.heartbeatMs, () => this.beat());
     this.connection.sendPacket(encodePacket({ kind: 'heartbeat', sentAtMs: Math.floor(this.ports.clock.nowMs()) }));
+    this.expectAnswer();
+  }
+
+  private expectAnswer(): void {
+    if (this.unansweredSinceMs !== null) return;
+    this.unansweredSinceMs = this.ports.clock.nowMs();
+    if (!this.overdue.isSet) this.watchForAnswer();
+  }
+
+  // One timer that looks again when it fires costs less than a new one for each of 50 frames a second.
+  private watchForAnswer(): void {
+    const { clock, serverTime } = this.ports;
+    const sinceMs = this.unansweredSinceMs;
+    if (sinceMs === null) return;
+    this.overdue.set(sinceMs + OVERDUE_AFTER_MS + 2 * serverTime.roundTripMs - clock.nowMs(), () =>
+      this.unansweredSinceMs === sinceMs ? this.listener.onOverdue() : this.watchForAnswer(),
+    );
   }
 
   private receiveEvent(event: ServerEvent): void {
     if (!this.isOpen && (event.name === 'ride:snapshot' || event.name === 'request:wait')) {
       this.isOpen = true;
-      this.beat();
+      this.listener.onOpen();
       this.completeTrip(this.dialledAtMs, event.payload.serverNowMs);
+      this.beat();
     }
     this.listener.onEvent(event);
   }
 
   private receivePacket(bytes: Uint8Array): void {
+    this.unansweredSinceMs = null;
     const packet = decodePacket(bytes);
     const nowMs = this.ports.clock.nowMs();
     if (packet?.kind === 'voice') {

@@ -48,19 +48,23 @@ export interface LinkListener {
   onEnd(reason: LinkEnd): void;
 }
 
-/** Keeps one phone connected to one ride: one socket at a time, replaced whenever it closes or goes quiet. */
+/**
+ * Keeps one phone connected to one ride, with one attempt at a time. A socket in doubt is kept until its
+ * replacement is admitted, so a false alarm costs the rider nothing.
+ */
 export class RideLink {
   signal: Signal = 'connecting';
   private readonly serverTime = new ServerTime();
   private readonly dialTimer: Timer;
   private readonly silenceTimer: Timer;
+  /** The admitted socket. */
   private channel: Channel | null = null;
+  private attempt: Channel | null = null;
   private token: string | null = null;
   private serverUrl: string;
   private failures = 0;
   private aliveAtServerMs = Infinity;
   private presence: OwnPresence = { muted: true };
-  private presenceSent = this.presence;
   private leaving = false;
   private ended = false;
   private stopWatchingNetwork: Cancel = () => {};
@@ -76,7 +80,7 @@ export class RideLink {
   }
 
   get isOpen(): boolean {
-    return this.channel?.isOpen ?? false;
+    return this.channel !== null;
   }
 
   start(storedToken: Promise<string | null>): void {
@@ -91,7 +95,7 @@ export class RideLink {
     void storedToken.then(begin, () => begin(null));
   }
 
-  /** Drops the present socket or attempt, which is bound to a network that may be gone, and starts afresh. */
+  /** Drops any attempt under way, which is bound to a network that may be gone, and starts afresh. */
   redialNow(): void {
     this.failures = 0;
     this.dial();
@@ -101,18 +105,16 @@ export class RideLink {
   leave(onEnd: LinkListener['onEnd']): void {
     this.listener = { onEnd };
     this.leaving = true;
-    if (!this.isOpen) return this.redialNow();
-    const { channel } = this;
-    void this.request('ride:leave', {}).then(({ ok }) => {
-      if (!ok && channel === this.channel) this.retryLater();
-    });
+    if (this.channel) this.sendLeave(this.channel);
+    if (!this.channel || this.attempt) this.redialNow();
   }
 
   stop(): void {
     this.ended = true;
     this.stopWatchingNetwork();
     this.silenceTimer.clear();
-    this.hangUp();
+    this.dropAttempt();
+    this.dropChannel();
   }
 
   serverNowMs(): number {
@@ -126,10 +128,7 @@ export class RideLink {
   /** Sent now if it can be, and in every later handshake. */
   setPresence(presence: OwnPresence): void {
     this.presence = presence;
-    const sent = this.presenceSent;
-    if (!this.isOpen || (sent.muted === presence.muted && sent.onCall === presence.onCall)) return;
-    this.presenceSent = presence;
-    this.channel?.emit('presence:set', presence);
+    this.channel?.setPresence(presence);
   }
 
   sendSpeaking(speaking: boolean, atMs: number): void {
@@ -153,20 +152,32 @@ export class RideLink {
     return this.claim.admitted ? 'resume' : 'enter';
   }
 
+  private sendLeave(channel: Channel): void {
+    void channel.request('ride:leave', {}).then(({ ok }) => {
+      if (!ok && channel === this.channel) this.replaceChannel();
+    });
+  }
+
   private dial(afterMove = false): void {
     if (this.ended || this.token === null) return;
-    this.hangUp();
+    this.dropAttempt();
     const { clock, transport } = this.ports;
     const { rideId, deviceId } = this.claim;
     const hello = { ...this.presence, token: this.token, rideId, deviceId, intent: this.intent };
-    this.presenceSent = this.presence;
     this.dialTimer.set(Math.max(MIN_DIAL_MS, this.retryDelayMs), () => this.retryLater());
-    this.channel = new Channel({ clock, transport, serverTime: this.serverTime }, this.serverUrl, hello, {
+    const channel = new Channel({ clock, transport, serverTime: this.serverTime }, this.serverUrl, hello, {
+      onOpen: () => {
+        this.dropChannel();
+        [this.channel, this.attempt] = [channel, null];
+      },
       onAlive: (serverNowMs) => this.noteAlive(serverNowMs),
+      // A browser is not told when its address changes, and a phone is not told when a carrier forgets a socket.
+      onOverdue: () => this.attempt ?? this.redialNow(),
       onVoice: (frame) => this.listener.onVoice?.(frame),
       onEvent: (event) =>
         event.name === 'ride:close' ? this.end(event.payload.reason) : this.listener.onEvent?.(event),
       onClose: (refusal) => {
+        if (channel === this.channel) return this.replaceChannel();
         const reason = refusal && FINAL_REFUSALS[refusal.code];
         if (reason) return this.end(reason);
         // Two servers that point at each other must not keep a phone dialling without a pause.
@@ -175,20 +186,31 @@ export class RideLink {
         this.dial(true);
       },
     });
+    this.attempt = channel;
   }
 
-  private hangUp(): void {
+  private dropAttempt(): void {
     this.dialTimer.clear();
+    this.attempt?.close();
+    this.attempt = null;
+  }
+
+  private dropChannel(): void {
     this.channel?.close();
     this.channel = null;
   }
 
+  private replaceChannel(): void {
+    this.dropChannel();
+    if (!this.attempt) this.retryLater();
+  }
+
   private retryLater(): void {
-    const failedDial = this.channel && !this.channel.isOpen ? this.channel : null;
+    const { attempt } = this;
     // An attempt that hung has already done its waiting.
-    const waitedMs = failedDial ? this.ports.clock.nowMs() - failedDial.dialledAtMs : 0;
-    if (failedDial) this.serverUrl = this.ports.serverUrl;
-    this.hangUp();
+    const waitedMs = attempt ? this.ports.clock.nowMs() - attempt.dialledAtMs : 0;
+    if (attempt) this.serverUrl = this.ports.serverUrl;
+    this.dropAttempt();
     this.dialTimer.set(this.retryDelayMs - waitedMs, () => this.dial());
     this.failures++;
   }
@@ -199,7 +221,7 @@ export class RideLink {
     this.aliveAtServerMs = serverNowMs;
     this.claim.admitted = true;
     this.failures = 0;
-    this.dialTimer.clear();
+    if (!this.attempt) this.dialTimer.clear();
     this.awaitSilence();
     this.setPresence(this.presence);
     this.setSignal('connected');
@@ -213,7 +235,10 @@ export class RideLink {
         this.listener.onLongAbsence?.();
       });
       // After an outage TCP stays silent for seconds more, and a new socket does not.
-      if (this.isOpen) this.redialNow();
+      if (this.channel) {
+        this.dropChannel();
+        this.redialNow();
+      }
       this.setSignal('reconnecting');
     });
   }

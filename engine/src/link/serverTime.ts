@@ -1,5 +1,6 @@
 /** Twenty heartbeats: enough to catch a quick trip each way, and too short for clocks to drift apart. */
 const KEPT_TRIPS = 20;
+const LATEST_TRIPS = 5;
 /** A slow first answer is mostly the handshake, not the way back. */
 const MAX_ONE_WAY_MS = 250;
 /** Smaller corrections would only add jitter to capture times. */
@@ -12,6 +13,11 @@ const MIN_CORRECTION_MS = 4;
 export class ServerTime {
   offsetMs = 0;
   private trips: { lowMs: number; highMs: number }[] = [];
+
+  /** The slowest of the last few round trips. */
+  get roundTripMs(): number {
+    return Math.max(0, ...this.trips.slice(0, LATEST_TRIPS).map(({ lowMs, highMs }) => highMs - lowMs));
+  }
 
   addTrip(sentAtMs: number, serverMs: number, receivedAtMs: number): void {
     this.trips.unshift({ lowMs: serverMs - receivedAtMs, highMs: serverMs - sentAtMs });

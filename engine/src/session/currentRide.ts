@@ -146,8 +146,6 @@ export class CurrentRide {
         this.label = { id: payload.ride.id, name: payload.ride.name };
         this.waiting = false;
         this.expiryTimer.clear();
-        // A restarted server gives out slots afresh.
-        this.sound.receiver.dropAll();
         this.pack.selfId = payload.selfId;
         this.pack.setRoster(payload);
         this.sound.music.replace(payload.music);

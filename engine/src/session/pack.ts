@@ -81,7 +81,8 @@ export class Pack {
       if (subjectId === this.selfId) continue;
       const [was, is] = [before, after].map((riders) => riders.find(({ userId }) => userId === subjectId));
       const name = (is ?? was)!.displayName;
-      if (was && (!is || (isAudible(was) && !isAudible(is)))) listener.onSilenced(was.slot);
+      // A restarted server gives out slots afresh.
+      if (was && (was.slot !== is?.slot || (isAudible(was) && !isAudible(is)))) listener.onSilenced(was.slot);
       if (was && isLost(was) && !(is && isLost(is))) listener.onNewsOutdated('lost', subjectId);
       if (!was || !is) listener.onNews({ kind: is ? 'joined' : 'left', subjectId, name });
       else if (isLost(is) && !isLost(was)) listener.onNews({ kind: 'lost', subjectId, name });
