@@ -27,12 +27,12 @@ export function MusicBar() {
       aria-label="Music"
       className="flex-row items-center rounded-2xl border border-line bg-surface pl-3"
     >
-      <View className="flex-1">
+      <View className="flex-1 py-1">
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {song?.title ?? 'No song yet'}
         </Text>
         {silence && !lowered ? (
-          <Text variant="caption" tone="warning" numberOfLines={2} maxFontSizeMultiplier={1}>
+          <Text variant="caption" tone="warning" numberOfLines={3} maxFontSizeMultiplier={1}>
             {silence}
           </Text>
         ) : (
