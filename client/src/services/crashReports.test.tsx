@@ -8,7 +8,7 @@ const mockLoaded = jest.fn();
 jest.mock('expo-constants', () => ({ expoConfig: { extra: mockExtra } }));
 jest.mock('@react-native-firebase/crashlytics', () => {
   mockLoaded();
-  return { getCrashlytics: () => ErrorUtils.setGlobalHandler(mockUncaught), recordError: mockRecordError };
+  return { getCrashlytics: () => globalThis.ErrorUtils.setGlobalHandler(mockUncaught), recordError: mockRecordError };
 });
 
 function start(crashReports) {
