@@ -6,6 +6,8 @@ import { expectSameSpeech, hears, onceSteady } from './hearing';
 
 const speech = readWav(speechWav());
 const SILENT_DB = -80;
+/** So that whatever is heard is voice. */
+const NO_TONES = { sounds: false };
 let stage;
 
 beforeAll(async () => void (stage = await startStage()));
@@ -13,7 +15,7 @@ afterEach(() => stage.dismissRiders());
 afterAll(() => stage.close());
 
 async function signUp(name, microphone) {
-  const rider = await stage.visitor({ microphone, headphones: null });
+  const rider = await stage.visitor({ microphone, headphones: null, settings: NO_TONES });
   const { page } = rider;
   const email = `${name.toLowerCase()}@example.com`;
   await page.getByLabel('E-mail').fill(email);
@@ -61,7 +63,10 @@ test('two people sign in, start a trial, ride together and talk with the wind re
 });
 
 async function twoRiders() {
-  const [a, b] = await Promise.all([stage.rider('Ana', { microphone: speech }), stage.rider('Ben')]);
+  const [a, b] = await Promise.all([
+    stage.rider('Ana', { microphone: speech }),
+    stage.rider('Ben', { settings: NO_TONES }),
+  ]);
   const rideName = `Ride ${a.account.userId.slice(0, 8)}`;
   await startRide(b.page, rideName);
   await askToJoin(a.page, rideName);

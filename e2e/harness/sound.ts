@@ -2,10 +2,13 @@ import { writeFileSync } from 'node:fs';
 import { AUDIO } from '@gcv/protocol';
 import wavefile from 'wavefile';
 import { findSound } from '../../bench/audio/correlation';
-import { chunks, join, levelDb, samplesIn } from '../../bench/audio/samples';
+import { chunks, dot, join, levelDb, samplesIn } from '../../bench/audio/samples';
+import { createResampler } from '../../client/src/web/resampler';
 
 export { loadSound as readWav } from '../../bench/audio/corpus';
 export { levelDb, samplesIn };
+
+const SEARCH_RATE_HZ = 12_000;
 
 export function writeWav(path: string, samples: Float32Array): void {
   const wav = new wavefile.WaveFile();
@@ -15,18 +18,26 @@ export function writeWav(path: string, samples: Float32Array): void {
 }
 
 /** Tilts sound toward the treble. A browser's echo canceller turns the phase of the bass, which ears ignore. */
-export const emphasised = (sound: Float32Array): Float32Array => sound.map((sample, i) => sample - (sound[i - 1] ?? 0));
+const emphasised = (sound: Float32Array): Float32Array => sound.map((sample, i) => sample - (sound[i - 1] ?? 0));
+
+/** The waveform correlation, up to 1, of `sound` with the stretch of `within` that suits it best. */
+export function likenessWithin(sound: Float32Array, within: Float32Array, maxLagSamples: number): number {
+  const { lagSamples } = findSound(sound, within, maxLagSamples);
+  const [a, b] = [emphasised(sound), emphasised(within.subarray(lagSamples, lagSamples + sound.length))];
+  return dot(a, b) / (Math.sqrt(dot(a, a) * dot(b, b)) || 1);
+}
 
 /**
  * How like a looping microphone's `speech` the sound `heard` is: the median waveform correlation of its audible
  * quarter seconds, 0 if it has none. Each is placed by itself, since a busy machine shifts the delay as it plays.
  */
 export function likenessTo(speech: Float32Array, heard: Float32Array): number {
-  const loop = emphasised(join(speech, speech.subarray(0, samplesIn(250))));
-  const audible = chunks(heard, samplesIn(250)).filter((piece) => levelDb(piece) > -45);
-  const likenesses = audible
-    .map((piece) => findSound(emphasised(piece), loop, speech.length).likeness)
-    .sort((a, b) => a - b);
+  // Searching at the full rate would hold up the server, which shares this thread, for seconds.
+  const [said, played] = [speech, heard].map((sound) => createResampler(AUDIO.sampleRateHz, SEARCH_RATE_HZ)(sound));
+  const pieceLength = SEARCH_RATE_HZ / 4;
+  const loop = join(said!, said!.subarray(0, pieceLength));
+  const audible = chunks(played!, pieceLength).filter((piece) => levelDb(piece) > -45);
+  const likenesses = audible.map((piece) => likenessWithin(piece, loop, said!.length)).sort((a, b) => a - b);
   return likenesses[likenesses.length >> 1] ?? 0;
 }
 

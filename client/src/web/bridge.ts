@@ -15,7 +15,7 @@ export interface SpeakerTiming {
 export interface AudioLines {
   /** A port carries the worklet's samples, at `sampleRateHz`. */
   microphone: ReadableStream<AudioData> | MessagePort;
-  /** Each message asks for one block. It holds the milliseconds until that block will be played. */
+  /** Each message orders one block, and holds the milliseconds until it should be made. */
   speaker: MessagePort;
   sampleRateHz: number;
 }

@@ -1,37 +1,41 @@
 import type { SpeakerTiming } from './bridge';
 
+/** Time for the worker to finish cleaning a block, render one and post it. */
+const MIN_LEAD_MS = 5;
 /** Added to the lead after each gap, so that a slow machine soon stops having them. */
 const LEAD_STEP_MS = 5;
-const MAX_SPARE_MS = 100;
-/** After this long, half of the lead that was never needed is given back. */
-const REVIEW_MS = 1500;
+const MAX_LEAD_MS = 100;
+/** After this long, half of the lead that was never needed is given back, and a millisecond at least. */
+const REVIEW_MS = 3000;
+/** Blocks are ordered this early, so that a device which runs late and then catches up finds them waiting. */
+const NOTICE_MS = 40;
 
 /**
- * The few blocks between the worker and the speaker. The device takes `burstMs` of sound at a time and messages
- * only arrive between its bursts, so one burst ahead is the least that can play without gaps.
+ * The few blocks between the worker and the speaker. Each is ordered well ahead, with the time at which to make it:
+ * as late as is safe, because until then the playout buffers can still use what arrives.
  */
 export function createSpeakerQueue(
   rateHz: number,
   { burstMs, blockMs }: SpeakerTiming,
-  askForBlock: (playsInMs: number) => void,
+  order: (dueInMs: number) => void,
 ) {
   const blocks: Float32Array[] = [];
   let playedOfFirst = 0;
   let queuedSamples = 0;
   let awaitedBlocks = 0;
-  let spareMs = 0;
+  let leadMs = MIN_LEAD_MS;
   let unneededMs = Infinity;
   let sinceReviewMs = 0;
   let starvedMs = 0;
   let flowing = false;
   const toMs = (samples: number) => (samples * 1000) / rateHz;
-  const leadMs = () => toMs(queuedSamples) + awaitedBlocks * blockMs;
+  const orderedMs = () => toMs(queuedSamples) + awaitedBlocks * blockMs;
 
   function review(playedMs: number): void {
     unneededMs = Math.min(unneededMs, toMs(queuedSamples));
     sinceReviewMs += playedMs;
     if (sinceReviewMs < REVIEW_MS) return;
-    spareMs = Math.max(0, spareMs - unneededMs / 2);
+    leadMs = Math.max(MIN_LEAD_MS, leadMs - Math.max(1, unneededMs / 2));
     unneededMs = Infinity;
     sinceReviewMs = 0;
   }
@@ -55,12 +59,12 @@ export function createSpeakerQueue(
       queuedSamples -= filled;
 
       const whole = filled === output.length;
-      if (flowing && !whole) spareMs = Math.min(MAX_SPARE_MS, spareMs + LEAD_STEP_MS);
+      if (flowing && !whole) leadMs = Math.min(MAX_LEAD_MS, leadMs + LEAD_STEP_MS);
       review(toMs(output.length));
       flowing = whole;
       starvedMs = whole ? 0 : starvedMs + toMs(output.length);
 
-      for (; leadMs() < burstMs + spareMs; awaitedBlocks++) askForBlock(leadMs());
+      for (; orderedMs() < burstMs + leadMs + NOTICE_MS; awaitedBlocks++) order(orderedMs() - leadMs);
       return starvedMs;
     },
   };

@@ -1,8 +1,7 @@
-import type { AudioDevice, AudioStream, Cancel, Clock } from '@gcv/engine';
-import { AUDIO } from '@gcv/protocol';
+import type { AudioDevice, Cancel, Clock } from '@gcv/engine';
 import type { AudioLines, PageDevice } from './bridge';
 import { createCaptureBlocks } from './captureBlocks';
-import { createResampler } from './resampler';
+import { feedSpeaker } from './speakerFeed';
 
 type OnPiece = ReturnType<typeof createCaptureBlocks>;
 
@@ -21,16 +20,6 @@ function readMicrophone({ microphone, sampleRateHz }: AudioLines, onPiece: OnPie
     }
   })();
   return () => void reader.cancel();
-}
-
-function feedSpeaker({ speaker, sampleRateHz }: AudioLines, clock: Clock, stream: AudioStream): Cancel {
-  const block = new Float32Array(AUDIO.blockSamples);
-  const resample = createResampler(AUDIO.sampleRateHz, sampleRateHz);
-  speaker.onmessage = ({ data: playsInMs }: MessageEvent<number>) => {
-    stream.render(block, clock.nowMs() + playsInMs);
-    speaker.postMessage(resample(block));
-  };
-  return () => (speaker.onmessage = null);
 }
 
 /** The worker's half of the audio device: it moves the sound, while the page holds the hardware. */
