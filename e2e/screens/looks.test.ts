@@ -82,13 +82,15 @@ test.each(SIZES)('the screens of a ride hold at 320 pt, for 1 to 12 riders: $siz
   await answer('approve');
   await stop('ride-of-2', [], 'Leave');
 
+  const ben = await admit('Ben', { microphone: readWav(speechWav()) });
+  await tile(page, 'Ben', 'speaking').waitFor();
+  await stop('speaking', [], 'Leave');
+  await ben.session.dispatch({ type: 'mute' });
+
   const others = [];
   for (const name of NAMES) others.push(await admit(name));
-  await admit('Ben', { microphone: readWav(speechWav()) });
-  await others[0].session.dispatch({ type: 'mute' });
   others[1].link.cut();
   await tile(page, 'Dev', 'reconnecting').waitFor();
-  await tile(page, 'Ben', 'speaking').waitFor();
   await stop('ride-of-12', [], 'Leave');
   const mute = await button(page, 'Mute').boundingBox();
   expect(Math.min(mute.width, mute.height)).toBeGreaterThanOrEqual(88);

@@ -23,7 +23,7 @@ export function RiderTile({ rider, layout: { width, height, avatar } }: { rider:
       accessible
       role="img"
       aria-label={riderLabel(rider)}
-      style={{ width, height, gap: avatar * (avatar > 44 ? 0.17 : 0.08) }}
+      style={{ width, height, gap: avatar * (avatar > 56 ? 0.17 : 0.08) }}
       className={`items-center justify-center border-2 px-1 ${roomy ? 'rounded-3xl' : 'rounded-2xl'} ${speaking ? 'border-primary-ink bg-primary-tint' : away ? 'border-dashed border-warning-ink bg-page' : 'border-line bg-surface'}`}
     >
       <View className="w-full items-center">

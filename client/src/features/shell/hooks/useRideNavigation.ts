@@ -23,7 +23,8 @@ export function useRideNavigation(admitted: boolean) {
     // It would cover the mute button.
     Keyboard.dismiss();
     // Nothing is popped on the way in: a slow browser reports that late, and the router takes it for a press of Back.
-    const fromForm = navigation.isReady() && navigation.getCurrentRoute()?.name === '(modals)/create-ride';
+    const shown = navigation.isReady() ? (navigation.getCurrentRoute() as { name: string } | undefined) : undefined;
+    const fromForm = shown?.name === '(modals)/create-ride';
     router[fromForm ? 'replace' : 'navigate'](phase === 'riding' ? '/ride' : '/ride/waiting');
   }, [admitted, navigation, phase]);
 }
