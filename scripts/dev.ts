@@ -11,7 +11,7 @@ const appUrl = `http://localhost:${appPort}`;
 
 /** Metro does not know the worker's files, so it is asked to reload its pages when they change. */
 function reloadPages(): void {
-  const socket = new WebSocket(`ws://localhost:${appPort}/message`, { origin: appUrl });
+  const socket = new WebSocket(`ws://localhost:${appPort}/message`);
   socket.on('open', () => socket.send(JSON.stringify({ version: 2, method: 'reload' }), () => socket.close()));
   // The first build ends before Metro listens, and then there is no page to reload.
   socket.on('error', () => undefined);

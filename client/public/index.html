@@ -1,0 +1,29 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* NativeWind throws if it loads before this is set, as it does under the development server. */
+      :root {
+        --css-interop-darkMode: media;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Group Cycling Voice needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
