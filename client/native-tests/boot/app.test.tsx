@@ -17,6 +17,14 @@ const mockNitroObjects = {
 };
 
 jest.mock('expo-router/entry', () => ({}));
+// jest-expo has no stand-in for Android's notification channels.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync: async () => null,
+  requestPermissionsAsync: async () => ({ granted: false }),
+}));
 jest.mock('../../modules/ride-audio', () => ({ rideAudio: mockAudio.platform }));
 jest.mock('../../modules/ride-surfaces', () => ({ rideSurfaces: mockSurfaces }));
 jest.mock('react-native-nitro-modules', () => ({

@@ -1,8 +1,9 @@
-import { clock, createDevice, host, until, wait } from '../host';
+import { clock, core, createDevice, host, until, wait } from '../host';
 
 export default async function gate() {
   const device = createDevice();
   const heard: number[] = [];
+  let systemMutes = 0;
   let mutedEvents = 0;
   let stampedLate = false;
   let spokenAtMs = 0;
@@ -12,12 +13,16 @@ export default async function gate() {
     host.capture(new Float32Array(480).fill(0.5).buffer, 48_000, ageMs);
     spokenAtMs = clock.nowMs() - Math.max(ageMs, 10);
   }
+  function muteFromSystem() {
+    systemMutes++;
+    host.muteFromSystem();
+  }
   /** Long enough that a whole block has been captured since. */
   const settle = () => wait(15);
   async function isHeard(action: () => unknown) {
     const before = heard.length;
     await action();
-    await until(() => heard.length > before);
+    await until(() => heard.length > before && mutedEvents === systemMutes);
     return heard.at(-1) === 0.5;
   }
 
@@ -39,10 +44,10 @@ export default async function gate() {
     queuedWhenMuted: await isHeard(() => (say(), device.setMuted(true))),
     capturedMutedAndReadOpen: await isHeard(() => (say(), device.setMuted(false))),
     capturedMutedAndDeliveredOpen: await isHeard(() => (device.setMuted(true), device.setMuted(false), say(200))),
-    queuedWhenSystemMuted: await isHeard(() => settle().then(() => (say(), host.muteFromSystem()))),
+    queuedWhenSystemMuted: await isHeard(() => settle().then(() => (say(), muteFromSystem()))),
     reopenedAfterHearingOfIt: await isHeard(() => (device.setMuted(false), settle().then(() => say()))),
     reopenedBeforeHearingOfIt: await isHeard(async () => {
-      host.muteFromSystem();
+      muteFromSystem();
       device.setMuted(false);
       await settle();
       say();
@@ -50,5 +55,16 @@ export default async function gate() {
     reopenedAtLast: await isHeard(() => (device.setMuted(false), settle().then(() => say()))),
   };
   device.stop();
-  return { passes, mutedEvents, stampedLate, blocksLeftFromBeforeStart };
+
+  // The rate converter remembers a millisecond or two. Here that is from just before an unmute, across a short gap.
+  const block = new Float32Array(480);
+  device.setMuted(true);
+  host.capture(new Float32Array(160).fill(0.5).buffer, 16_000, 0);
+  device.setMuted(false);
+  await settle();
+  host.capture(new ArrayBuffer(4 * 160), 16_000, 0);
+  let leakedThroughConverter = false;
+  while (core.readCapture(block.buffer) !== undefined) leakedThroughConverter ||= block.some((sample) => sample !== 0);
+
+  return { passes, leakedThroughConverter, mutedEvents, stampedLate, blocksLeftFromBeforeStart };
 }

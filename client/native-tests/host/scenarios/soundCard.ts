@@ -11,6 +11,8 @@ export default async function soundCard(rateHz: number) {
   let loudest = 0;
   let audibleBlocks = 0;
   let rendered = 0;
+  let heardOfMute = true;
+  device.onEvent(() => (heardOfMute = true));
   await device.start({
     onCapture(block) {
       const peak = Math.max(...block);
@@ -28,11 +30,13 @@ export default async function soundCard(rateHz: number) {
     await until(() => audibleBlocks > before);
     if (random() < 0.5) device.setMuted(true);
     else {
+      heardOfMute = false;
       host.muteFromSystem();
       device.setMuted(false);
     }
     host.setCardGain(PRIVATE_LEVEL);
     await wait(5 + random() * 50);
+    await until(() => heardOfMute);
   }
 
   device.stop();
