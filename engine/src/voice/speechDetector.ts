@@ -4,7 +4,7 @@ import { AUDIBLE_POWER, powerOfDb } from './level';
 
 const VOICE_PROBABILITY = 0.6;
 /** How much of a block must survive cleaning for it to start speech, and to carry on speech that has started. */
-export const STARTING_SHARE = powerOfDb(-15);
+const STARTING_SHARE = powerOfDb(-13);
 const CARRYING_SHARE = powerOfDb(-20);
 /** The closure of a "p" or "t" does not restart the 200 ms, though it does not count toward them. */
 const LONGEST_GAP_MS = 100;

@@ -1,10 +1,12 @@
 import { AUDIO } from '@gcv/protocol';
 import type { CapturedBlock, Cleaner } from './cleaner';
 import { AUDIBLE_POWER, powerOf, powerOfDb } from './level';
-import { isSpeech, STARTING_SHARE, SpeechDetector } from './speechDetector';
+import { isSpeech, SpeechDetector } from './speechDetector';
 
 /** A consonant can come through cleaning whole before RNNoise calls it voice. */
 const INTACT = { share: powerOfDb(-10), power: powerOfDb(-60) };
+/** Less than the speaking flag asks: a few needless frames duck nobody's music. */
+const OPENING_SHARE = powerOfDb(-15);
 /** Enough to carry an utterance on, or to resume a sentence, though not to start one. */
 const FAINT_SHARE = powerOfDb(-24);
 
@@ -27,7 +29,7 @@ export class UtteranceFinder {
   /** Returns whether this block is part of an utterance. */
   hear(block: CapturedBlock): boolean {
     const isUnderWay = this.remainingMs > 0 || this.sentence.speaking;
-    const isSure = isSpeech(block, STARTING_SHARE);
+    const isSure = isSpeech(block, OPENING_SHARE);
     const isIntact = block.survivingShare > INTACT.share && block.cleanedPower > INTACT.power;
     this.sentence.hear(block);
 
