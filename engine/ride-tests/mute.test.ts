@@ -95,6 +95,7 @@ describe('mute', () => {
       callStarts: ({ audio }) => audio.setTaken('call', true),
       callEnds: ({ audio }) => audio.setTaken('call', false),
       newRoute: ({ audio }) => (audio.setOutput('headphones'), audio.emit({ type: 'failure' })),
+      packetLoss: ({ network }) => (network.profile = { delayMs: [30, 30], lossRate: 0.1 }),
       rawAudio: (phone) => phone.configure({ noiseCancel: false }),
     };
     const step = fc.constantFrom(...Object.keys(steps), 'mute', 'unmute', 'unmute', 'reconnect');

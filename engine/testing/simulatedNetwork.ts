@@ -37,6 +37,8 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
   private mode: 'up' | 'airplane' | 'deadZone' = 'up';
   private address = 0;
   private readonly stalledUntilMs = { up: 0, down: 0 };
+  /** The radio delays all of a phone's sockets alike, while each loses its own packets. */
+  private readonly draws = { up: { share: 0, untilMs: 0 }, down: { share: 0, untilMs: 0 } };
   private readonly changeListeners = new Set<() => void>();
   private readonly openSockets = new Set<Record<Direction, Pipe> & { fail(): void }>();
 
@@ -86,6 +88,10 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
 
   stall(durationMs: number, directions: Direction[] = ['up', 'down']): void {
     for (const direction of directions) this.stalledUntilMs[direction] = this.clock.nowMs() + durationMs;
+  }
+
+  get socketCount(): number {
+    return this.openSockets.size;
   }
 
   backlog(direction: Direction): number {
@@ -147,11 +153,11 @@ export class SimulatedNetwork implements Transport, NetworkMonitor {
 
   private newPipe(direction: Direction): Pipe {
     const { address } = this;
-    let draw = { share: 0, untilMs: 0 };
+    const draw = this.draws[direction];
     return new Pipe(this.clock, {
       travelMs: () => {
         const nowMs = this.clock.nowMs();
-        if (nowMs >= draw.untilMs) draw = { share: this.random(), untilMs: nowMs + DELAY_HOLDS_MS };
+        if (nowMs >= draw.untilMs) Object.assign(draw, { share: this.random(), untilMs: nowMs + DELAY_HOLDS_MS });
         const [leastMs, mostMs] = this.profile.delayMs;
         const delayMs = leastMs + draw.share * (mostMs - leastMs);
         return this.random() < (this.profile.lossRate ?? 0) ? 3 * delayMs + LOSS_NOTICED_MS : delayMs;

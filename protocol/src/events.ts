@@ -16,8 +16,11 @@ export const helloSchema = ownPresenceSchema.extend({
   rideId: id,
   /** New each time a phone enters a ride. */
   deviceId: id,
-  /** `enter` and `enterThenLeave` take the seat from any other device; `resume` and `leave` yield to one. */
-  intent: z.enum(['enter', 'resume', 'leave', 'enterThenLeave']),
+  /**
+   * `enter` and `enterThenLeave` take the seat from any other device; `resume` and `leave` yield to one.
+   * `twin` adds a second socket, for copies of the voice, beside the one that this device has seated.
+   */
+  intent: z.enum(['enter', 'resume', 'leave', 'enterThenLeave', 'twin']),
 });
 export type Hello = z.infer<typeof helloSchema>;
 
@@ -86,6 +89,10 @@ export interface ServerEvents {
   'request:wait': { ride: RideLabel; serverNowMs: number };
   /** The first event for a rider with a seat. */
   'ride:snapshot': Roster & { selfId: string; music: MusicState; serverNowMs: number };
+  /** The first and only event on a twin socket. */
+  'twin:open': { serverNowMs: number };
+  /** This rider's voice reached the server late, or, if `rescued`, late on one socket of two. */
+  'voice:holdup': { rescued: boolean };
   'roster:change': Roster;
   'presence:change': Presence;
   'presence:speak': { slot: number; speaking: boolean; atMs: number };

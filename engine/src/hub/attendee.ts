@@ -33,12 +33,21 @@ export class Attendee {
     if (!this.isClosed) this.peer.emit({ name, payload } as ServerEvent);
   }
 
+  sendVoice(bytes: Uint8Array, nowMs: number): void {
+    if (this.window.admit(nowMs)) this.peer.sendPacket(bytes);
+  }
+
   /** With no reason given, the phone dials again. */
   close(reason?: CloseReason): void {
     if (this.isClosed) return;
     if (reason) this.emit('ride:close', { reason });
     this.stage = 'closed';
-    if (this.seat?.attendee === this) this.seat.attendee = null;
+    const { seat } = this;
+    if (seat?.twin === this) seat.twin = null;
+    if (seat?.attendee === this) {
+      seat.attendee = null;
+      seat.twin?.close();
+    }
     this.seat = null;
     this.window.dispose();
     this.peer.close();

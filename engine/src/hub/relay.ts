@@ -21,9 +21,12 @@ export function relayPacket(from: Attendee, bytes: Uint8Array, seats: Seats, now
   from.window.noteReceived();
   if (!seat || seat.presence.muted || seat.presence.onCall) return true;
   if (Math.abs(nowMs - unwrapMs(packet.capturedAtMs, nowMs)) > AUDIO.maxFrameAgeMs) return true;
+  if (!seat.arrivals.isFirstCopy(packet, nowMs)) return true;
   setVoiceSlot(bytes, seat.slot);
-  for (const { attendee } of seats.all) {
-    if (attendee && attendee !== from && attendee.window.admit(nowMs)) attendee.peer.sendPacket(bytes);
+  for (const listener of seats.all) {
+    if (listener === seat) continue;
+    listener.attendee?.sendVoice(bytes, nowMs);
+    listener.twin?.sendVoice(bytes, nowMs);
   }
   return true;
 }

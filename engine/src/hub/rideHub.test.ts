@@ -6,10 +6,10 @@ import { SimulatedRide, watchSoundHeard } from '../../testing';
 async function rideWithRawRider(muted = false) {
   const ride = new SimulatedRide();
   const [sam, ana, lee] = await ride.start('Sam', 'Ana', 'Lee');
-  const connect = async (userId) => {
+  const connect = async (userId, { deviceId = ride.newUuid(), intent = 'enter' } = {}) => {
     const peer = { events: [], packets: [], closed: false };
     const inbox = ride.server.accept(
-      { token: userId, rideId: ride.label.id, deviceId: ride.newUuid(), intent: 'enter', muted },
+      { token: userId, rideId: ride.label.id, deviceId, intent, muted },
       {
         emit: (event) => peer.events.push(event),
         sendPacket: (bytes) => peer.packets.push(decodePacket(bytes)),
@@ -30,7 +30,13 @@ async function rideWithRawRider(muted = false) {
           ...overrides,
         }),
       );
-    return Object.assign(peer, { inbox, voice, heard: () => peer.packets.filter(({ kind }) => kind === 'voice') });
+    return Object.assign(peer, {
+      userId,
+      deviceId,
+      inbox,
+      voice,
+      heard: () => peer.packets.filter(({ kind }) => kind === 'voice'),
+    });
   };
   return { ride, sam, ana, talker: await connect(lee.userId), connect };
 }
@@ -52,6 +58,40 @@ describe('the hub', () => {
     talker.inbox.onEvent('presence:set', { muted: true });
     talker.voice({ sequence: 3 });
     expect(listener.heard().map(({ sequence }) => sequence)).toEqual([2]);
+  });
+
+  it('relays the first copy of a frame from a pair of sockets, obeys mute on both, and closes them together', async () => {
+    const { ana, talker, connect } = await rideWithRawRider();
+    const listener = await connect(ana.userId);
+    const [twin, listenersTwin] = [
+      await connect(talker.userId, { deviceId: talker.deviceId, intent: 'twin' }),
+      await connect(ana.userId, { deviceId: listener.deviceId, intent: 'twin' }),
+    ];
+    for (const [socket, sequence] of [
+      [talker, 1],
+      [twin, 1],
+      [twin, 2],
+      [talker, 2],
+    ])
+      socket.voice({ sequence });
+    talker.inbox.onEvent('presence:set', { muted: true });
+    twin.voice({ sequence: 3 });
+    const heard = [listener, listenersTwin, talker, twin].map((socket) =>
+      socket.heard().map(({ sequence }) => sequence),
+    );
+    expect(heard).toEqual([[1, 2], [1, 2], [], []]);
+    talker.inbox.onClose();
+    expect(twin.closed).toBe(true);
+  });
+
+  it('refuses a twin socket to anyone but the device in the seat', async () => {
+    const { ride, talker, connect } = await rideWithRawRider();
+    const kim = ride.addPhone('Kim');
+    await ride.ask(kim);
+    for (const userId of [talker.userId, kim.userId, ride.newUuid()]) {
+      expect(await connect(userId, { intent: 'twin' })).toMatchObject({ closed: true, events: [] });
+    }
+    expect(talker.closed).toBe(false);
   });
 
   it('drops a frame over a second old', async () => {
@@ -87,7 +127,7 @@ describe('the hub', () => {
 
   it.each([
     ['a malformed packet', (talker) => talker.inbox.onPacket(Uint8Array.of(1, 2, 3))],
-    ['a flood of voice', (talker) => Array.from({ length: 500 }, () => talker.voice())],
+    ['a flood of voice', (talker) => Array.from({ length: 500 }, (_, sequence) => talker.voice({ sequence }))],
     ['a flood of events', (talker) => Array.from({ length: 200 }, () => talker.inbox.onEvent('ride:end', {}))],
   ])('closes a socket for %s, and no other', async (_, send) => {
     const { ride, sam, talker } = await rideWithRawRider();

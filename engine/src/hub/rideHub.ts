@@ -8,7 +8,7 @@ import { nextDeadlineMs } from './rules';
 import { memberOf, seatedMembers } from './seatRules';
 import { Seats } from './seats';
 import type { Seat } from './seats';
-import type { Peer, PeerInbox, RideAction, RideRecord, RideStore } from './types';
+import type { Peer, PeerInbox, RideAction, RideRecord, RideStore, SeatIntent } from './types';
 import { closeReason, musicChange, rosterChanged, rosterFor } from './views';
 
 /** The pause between timed writes, so that a store that is away is not asked in a loop. */
@@ -44,7 +44,9 @@ export class RideHub {
     const presence = { muted: hello.muted, ...(hello.onCall && { onCall: hello.onCall }) };
     const who = { userId, deviceId: hello.deviceId, arrivalOrder: this.arrivals++ };
     const attendee = new Attendee(peer, who, presence, clock);
-    void this.admit(attendee, hello.intent);
+    const { intent } = hello;
+    // Deferred, so that nothing is emitted before this has returned.
+    void Promise.resolve().then(() => (intent === 'twin' ? this.admitTwin(attendee) : this.admit(attendee, intent)));
     return {
       onPacket: (bytes) => {
         if (!attendee.isClosed && !relayPacket(attendee, bytes, this.seats, clock.nowMs())) attendee.close();
@@ -101,13 +103,12 @@ export class RideHub {
     }
   }
 
-  private async admit(attendee: Attendee, intent: Hello['intent']): Promise<void> {
+  private async admit(attendee: Attendee, intent: SeatIntent): Promise<void> {
     const { userId, deviceId, arrivalOrder } = attendee.who;
     const leaving = intent === 'leave' || intent === 'enterThenLeave';
     const member = memberOf(this.ride, userId);
     const holdsSeat = !leaving && member?.state === 'riding' && member.deviceId === deviceId;
-    // Awaited either way, so that nothing is emitted before `connect` has returned.
-    const refusal = await (holdsSeat ? null : this.write({ type: 'connect', userId, deviceId, intent }));
+    const refusal = holdsSeat ? null : await this.write({ type: 'connect', userId, deviceId, intent });
 
     if (refusal === 'replaced' || refusal === 'no_entitlement') return attendee.close(refusal);
     if (refusal === 'not_member' || refusal === 'ride_ended') return attendee.close(closeReason(this.ride, userId));
@@ -119,6 +120,14 @@ export class RideHub {
     other?.close(other.who.deviceId === deviceId ? undefined : 'replaced');
     this.attendees.set(userId, attendee);
     this.place([attendee]);
+  }
+
+  private admitTwin(twin: Attendee): void {
+    const seat = this.seats.of(twin.who.userId);
+    if (twin.isClosed || seat?.attendee?.who.deviceId !== twin.who.deviceId) return twin.close();
+    seat.twin?.close();
+    [seat.twin, twin.seat, twin.stage] = [twin, seat, 'seated'];
+    twin.emit('twin:open', { serverNowMs: this.ports.clock.nowMs() });
   }
 
   /** Seats, parks or closes each socket, by what the record says of its person. */

@@ -1,6 +1,6 @@
 import { LINK, RIDE } from '@gcv/protocol';
-import type { ErrorCode, Hello } from '@gcv/protocol';
-import type { Member, RideRecord, Standing } from './types';
+import type { ErrorCode } from '@gcv/protocol';
+import type { Member, RideRecord, SeatIntent, Standing } from './types';
 
 /** A rule gives the ride as it should now be, or the reason why not. */
 export type Ruling = RideRecord | ErrorCode;
@@ -88,7 +88,7 @@ export function removeRider(ride: RideRecord, targetId: string, nowMs: number): 
   return member.state === 'removed' ? ride : freeSeat(ride, member, 'removed', nowMs);
 }
 
-export function yieldsToAnotherDevice(member: Member, deviceId: string, intent: Hello['intent']): boolean {
+export function yieldsToAnotherDevice(member: Member, deviceId: string, intent: SeatIntent): boolean {
   return (intent === 'resume' || intent === 'leave') && member.deviceId !== null && member.deviceId !== deviceId;
 }
 

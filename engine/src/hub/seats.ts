@@ -1,5 +1,6 @@
 import { LINK } from '@gcv/protocol';
 import type { OwnPresence, Presence, ServerEventName, ServerEvents } from '@gcv/protocol';
+import { Arrivals } from '../link/arrivals';
 import type { Attendee } from './attendee';
 
 const SLOTS = 256;
@@ -9,6 +10,9 @@ export interface Seat {
   readonly userId: string;
   readonly slot: number;
   attendee: Attendee | null;
+  /** A second socket of the same device, which carries copies of the voice. */
+  twin: Attendee | null;
+  readonly arrivals: Arrivals;
   presence: OwnPresence;
   heardAtMs: number;
   reconnecting: boolean;
@@ -29,19 +33,8 @@ export class Seats {
     return this.all.find((seat) => seat.userId === userId);
   }
 
-  /** A seat new to this process starts with a full 60 s, and shows as muted until its phone says otherwise. */
   keepFor(userIds: string[], nowMs: number): void {
-    this.all = userIds.map(
-      (userId) =>
-        this.of(userId) ?? {
-          userId,
-          slot: this.freeSlot(),
-          attendee: null,
-          presence: { muted: true },
-          heardAtMs: nowMs,
-          reconnecting: false,
-        },
-    );
+    this.all = userIds.map((userId) => this.of(userId) ?? this.newSeat(userId, nowMs));
   }
 
   broadcast<Name extends ServerEventName>(name: Name, payload: ServerEvents[Name], except?: Seat): void {
@@ -74,6 +67,21 @@ export class Seats {
         ? Math.min(heardAtMs + LINK.goneAfterMs, nowMs + LINK.reconnectingAfterMs)
         : heardAtMs + LINK.reconnectingAfterMs;
     return Math.min(...this.all.map(dueMs));
+  }
+
+  /** A seat new to this process starts with a full 60 s, and shows as muted until its phone says otherwise. */
+  private newSeat(userId: string, nowMs: number): Seat {
+    const seat: Seat = {
+      userId,
+      slot: this.freeSlot(),
+      attendee: null,
+      twin: null,
+      arrivals: new Arrivals((rescued) => seat.attendee?.emit('voice:holdup', { rescued })),
+      presence: { muted: true },
+      heardAtMs: nowMs,
+      reconnecting: false,
+    };
+    return seat;
   }
 
   // Slots go round, so a frame still on its way is never taken for the next rider's.

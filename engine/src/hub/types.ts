@@ -47,10 +47,12 @@ export interface RideRecord extends MusicState {
   requests: JoinRequest[];
 }
 
+export type SeatIntent = Exclude<Hello['intent'], 'twin'>;
+
 export type RideAction =
   | { type: 'ask'; userId: string; displayName: string; requestId: string }
   | { type: 'approve' | 'deny'; userId: string; requestId: string }
-  | { type: 'connect'; userId: string; deviceId: string; intent: Hello['intent'] }
+  | { type: 'connect'; userId: string; deviceId: string; intent: SeatIntent }
   /** `forget` leaves, and erases every trace of an account that is being deleted. */
   | { type: 'leave' | 'end' | 'forget'; userId: string }
   | { type: 'remove'; userId: string; targetId: string }

@@ -126,11 +126,13 @@ export class Channel {
   }
 
   private receiveEvent(event: ServerEvent): void {
-    if (!this.isOpen && (event.name === 'ride:snapshot' || event.name === 'request:wait')) {
+    // Only an event that admits a socket carries the server's time.
+    if (!this.isOpen && 'serverNowMs' in event.payload) {
       this.isOpen = true;
       this.listener.onOpen();
-      this.completeTrip(this.dialledAtMs, event.payload.serverNowMs);
+      this.ports.serverTime.addTrip(this.dialledAtMs, event.payload.serverNowMs, this.ports.clock.nowMs());
       this.beat();
+      this.listener.onAlive(event.payload.serverNowMs);
     }
     this.listener.onEvent(event);
   }
@@ -147,12 +149,8 @@ export class Channel {
     } else if (packet?.kind === 'receipt') {
       this.window.acknowledge(packet.voiceCount);
     } else if (packet?.kind === 'echo') {
-      this.completeTrip(unwrapMs(packet.sentAtMs, nowMs), packet.serverNowMs);
+      this.ports.serverTime.addTrip(unwrapMs(packet.sentAtMs, nowMs), packet.serverNowMs, nowMs);
+      this.listener.onAlive(packet.serverNowMs);
     }
-  }
-
-  private completeTrip(sentAtMs: number, serverNowMs: number): void {
-    this.ports.serverTime.addTrip(sentAtMs, serverNowMs, this.ports.clock.nowMs());
-    this.listener.onAlive(serverNowMs);
   }
 }

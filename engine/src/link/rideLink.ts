@@ -13,7 +13,9 @@ import type {
 import type { Cancel, Clock, NetworkMonitor, Transport } from '../ports';
 import { Timer } from '../timer';
 import { Channel, UNAVAILABLE } from './channel';
+import type { ChannelListener } from './channel';
 import { ServerTime } from './serverTime';
+import { Twin } from './twin';
 
 /** Long enough for TCP, TLS and the handshake over a poor cell. Later attempts get their whole retry delay. */
 const MIN_DIAL_MS = 4000;
@@ -55,12 +57,14 @@ export interface LinkListener {
 export class RideLink {
   signal: Signal = 'connecting';
   private readonly serverTime = new ServerTime();
+  private readonly twin: Twin;
   private readonly dialTimer: Timer;
   private readonly silenceTimer: Timer;
   /** The admitted socket. */
   private channel: Channel | null = null;
   private attempt: Channel | null = null;
-  private token: string | null = null;
+  /** Empty until it has been read. */
+  private token = '';
   private serverUrl: string;
   private failures = 0;
   private aliveAtServerMs = Infinity;
@@ -75,6 +79,11 @@ export class RideLink {
     private listener: LinkListener,
   ) {
     this.serverUrl = ports.serverUrl;
+    this.twin = new Twin(
+      ports.clock,
+      (twinListener) => this.newChannel('twin', twinListener),
+      (frame) => this.listener.onVoice?.(frame),
+    );
     this.dialTimer = new Timer(ports.clock);
     this.silenceTimer = new Timer(ports.clock);
   }
@@ -86,7 +95,7 @@ export class RideLink {
   start(storedToken: Promise<string | null>): void {
     const begin = (token: string | null) => {
       if (this.ended) return;
-      if (token === null) return this.end('signed_out');
+      if (!token) return this.end('signed_out');
       this.token = token;
       this.stopWatchingNetwork = this.ports.network.onChange(() => this.redialNow());
       this.awaitSilence();
@@ -137,6 +146,7 @@ export class RideLink {
 
   sendVoice(frame: Omit<VoiceFrame, 'slot'>): void {
     this.channel?.sendVoice(frame);
+    this.twin.sendVoice(frame);
   }
 
   request<Name extends RiderEventName>(name: Name, payload: RiderEvents[Name]): Promise<EventReply> {
@@ -158,14 +168,18 @@ export class RideLink {
     });
   }
 
-  private dial(afterMove = false): void {
-    if (this.ended || this.token === null) return;
-    this.dropAttempt();
+  private newChannel(intent: Hello['intent'], listener: ChannelListener): Channel {
     const { clock, transport } = this.ports;
     const { rideId, deviceId } = this.claim;
-    const hello = { ...this.presence, token: this.token, rideId, deviceId, intent: this.intent };
+    const hello = { ...this.presence, token: this.token, rideId, deviceId, intent };
+    return new Channel({ clock, transport, serverTime: this.serverTime }, this.serverUrl, hello, listener);
+  }
+
+  private dial(afterMove = false): void {
+    if (this.ended || !this.token) return;
+    this.dropAttempt();
     this.dialTimer.set(Math.max(MIN_DIAL_MS, this.retryDelayMs), () => this.retryLater());
-    const channel = new Channel({ clock, transport, serverTime: this.serverTime }, this.serverUrl, hello, {
+    const channel = this.newChannel(this.intent, {
       onOpen: () => {
         this.dropChannel();
         [this.channel, this.attempt] = [channel, null];
@@ -173,9 +187,12 @@ export class RideLink {
       onAlive: (serverNowMs) => this.noteAlive(serverNowMs),
       // A browser is not told when its address changes, and a phone is not told when a carrier forgets a socket.
       onOverdue: () => this.attempt ?? this.redialNow(),
-      onVoice: (frame) => this.listener.onVoice?.(frame),
-      onEvent: (event) =>
-        event.name === 'ride:close' ? this.end(event.payload.reason) : this.listener.onEvent?.(event),
+      onVoice: (frame) => this.twin.receive(frame),
+      onEvent: (event) => {
+        if (event.name === 'ride:close') this.end(event.payload.reason);
+        else if (event.name === 'voice:holdup') this.twin.noteHoldup(event.payload.rescued);
+        else this.listener.onEvent?.(event);
+      },
       onClose: (refusal) => {
         if (channel === this.channel) return this.replaceChannel();
         const reason = refusal && FINAL_REFUSALS[refusal.code];
@@ -196,6 +213,7 @@ export class RideLink {
   }
 
   private dropChannel(): void {
+    this.twin.reset();
     this.channel?.close();
     this.channel = null;
   }

@@ -1,0 +1,53 @@
+import { describe, expect, it } from 'vitest';
+import { NETWORK_PROFILES, hum, silence, watchSoundHeard } from '../testing';
+import { settledRide, wordDelayMs } from './support';
+
+const LOSSLESS = { delayMs: NETWORK_PROFILES.loss.delayMs };
+
+async function talkingRide(profile = LOSSLESS) {
+  const { ride, phones } = await settledRide(['Sam', 'Ana'], { profile });
+  const [sam, ana] = phones;
+  const usualMs = await wordDelayMs(ride, sam, ana);
+  sam.audio.microphone = hum();
+  return { ride, sam, ana, usualMs, sockets: () => phones.map(({ network }) => network.socketCount) };
+}
+
+describe('a network that loses packets', () => {
+  it.each(['talker', 'listener'])('costs little delay and speech once the %s has a second socket', async (who) => {
+    const { ride, sam, ana, usualMs, sockets } = await talkingRide();
+    (who === 'talker' ? sam : ana).network.profile = NETWORK_PROFILES.loss;
+    await ride.advance(40_000);
+    expect(sockets()).toEqual(who === 'talker' ? [2, 1] : [1, 2]);
+
+    const heard = watchSoundHeard(ana, ride.clock);
+    await ride.advance(60_000);
+    expect(heard.length).toBeGreaterThan(5980);
+    sam.audio.microphone = silence;
+    await ride.advance(2000);
+    const delaysMs = [];
+    while (delaysMs.length < 5) delaysMs.push(await wordDelayMs(ride, sam, ana));
+    // One socket alone adds 70 ms.
+    expect(delaysMs.sort((a, b) => a - b)[2]).toBeLessThanOrEqual(usualMs + 40);
+  });
+
+  it.each([
+    ['the loss ends', (sam) => (sam.network.profile = LOSSLESS), 11_000],
+    ['the talk ends', (sam) => (sam.audio.microphone = silence), 101_000],
+  ])('gives the second socket up once %s', async (_, change, withinMs) => {
+    const { ride, sam, sockets } = await talkingRide();
+    sam.network.profile = NETWORK_PROFILES.loss;
+    await ride.until(() => sockets()[0] === 2);
+    change(sam);
+    await ride.until(() => sockets()[0] === 1, withinMs);
+    expect(sam.cues).toEqual([]);
+  });
+
+  it('wastes little data on a slow radio, where a second socket cannot help', async () => {
+    const { ride, sam } = await talkingRide(NETWORK_PROFILES.cellularJitter);
+    let frames = 0;
+    sam.network.onSent = (sent) => (frames += Number(sent.packet?.kind === 'voice'));
+    await ride.advance(240_000);
+    expect(frames / (240 * 50)).toBeGreaterThan(1);
+    expect(frames / (240 * 50)).toBeLessThan(1.05);
+  });
+});

@@ -1,0 +1,40 @@
+import { AUDIO } from '@gcv/protocol';
+import type { VoiceFrame } from '@gcv/protocol';
+
+/** More than a second of frames, and a power of two. */
+const REMEMBERED_FRAMES = 64;
+/** TCP takes longer than this to resend a lost segment, and ordinary jitter stays under it. */
+const HELD_UP_MS = 45;
+/** One lost segment holds up several frames, and should be reported once. */
+const ONE_HOLDUP_MS = 200;
+
+/** Watches one talker's frames arrive, over one socket or two, and tells the first copy of each from the second. */
+export class Arrivals {
+  private readonly sequences = new Int32Array(REMEMBERED_FRAMES).fill(-1);
+  private readonly arrivedAtMs = new Float64Array(REMEMBERED_FRAMES);
+  private reportedAtMs = -Infinity;
+
+  /** `rescued` says that only one of two sockets was held up, so the listener never noticed. */
+  constructor(private readonly onHoldup: (rescued: boolean) => void) {}
+
+  isFirstCopy({ sequence, startsUtterance }: VoiceFrame, nowMs: number): boolean {
+    const copiedAfterMs = this.sinceArrivalMs(sequence, nowMs);
+    const isCopy = copiedAfterMs !== null;
+    const previousMs = startsUtterance ? null : this.sinceArrivalMs((sequence - 1) & 0xffff, nowMs);
+    const lateMs = copiedAfterMs ?? (previousMs ?? 0) - AUDIO.frameMs;
+    if (lateMs > HELD_UP_MS && nowMs - this.reportedAtMs > ONE_HOLDUP_MS) {
+      this.reportedAtMs = nowMs;
+      this.onHoldup(isCopy);
+    }
+    if (isCopy) return false;
+    this.sequences[sequence % REMEMBERED_FRAMES] = sequence;
+    this.arrivedAtMs[sequence % REMEMBERED_FRAMES] = nowMs;
+    return true;
+  }
+
+  private sinceArrivalMs(sequence: number, nowMs: number): number | null {
+    const index = sequence % REMEMBERED_FRAMES;
+    const sinceMs = nowMs - this.arrivedAtMs[index]!;
+    return this.sequences[index] === sequence && sinceMs <= AUDIO.maxFrameAgeMs ? sinceMs : null;
+  }
+}

@@ -1,0 +1,87 @@
+import type { VoiceFrame } from '@gcv/protocol';
+import type { Clock } from '../ports';
+import { Arrivals } from './arrivals';
+import type { Channel, ChannelListener } from './channel';
+
+const OPENS_AFTER = { holdups: 3, withinMs: 6000 };
+/**
+ * The twin doubles the data that voice uses, so it must earn its keep. Each frame spends one credit, and it lasts
+ * while it rescues about one frame in a hundred. Heartbeats spend too, so that it closes in a long silence.
+ */
+const CREDIT = { atFirst: 300, most: 500, perRescue: 100, perHeartbeat: 5 };
+/** When a radio is slow, both sockets are held up together, and trying again soon would only waste data. */
+const REST_WHEN_USELESS_MS = 5 * 60_000;
+const REST_MS = 10_000;
+
+/**
+ * A second socket that carries a copy of all voice, both ways, while the network is losing packets. TCP holds
+ * everything behind a lost segment until it is resent, and two sockets seldom lose the same frame.
+ */
+export class Twin {
+  private channel: Channel | null = null;
+  private isOpen = false;
+  private credit = 0;
+  private holdupsAtMs: number[] = [];
+  private readonly arrivals = new Map<number, Arrivals>();
+  private restsUntilMs = -Infinity;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly dial: (listener: ChannelListener) => Channel,
+    private readonly onVoice: (frame: VoiceFrame) => void,
+  ) {}
+
+  /** Takes a frame from either socket, and passes on its first copy. */
+  receive(frame: VoiceFrame): void {
+    let arrivals = this.arrivals.get(frame.slot);
+    if (!arrivals) this.arrivals.set(frame.slot, (arrivals = new Arrivals((rescued) => this.noteHoldup(rescued))));
+    if (!arrivals.isFirstCopy(frame, this.clock.nowMs())) return;
+    this.spend(1, REST_WHEN_USELESS_MS);
+    this.onVoice(frame);
+  }
+
+  sendVoice(frame: Omit<VoiceFrame, 'slot'>): void {
+    if (this.isOpen) this.channel?.sendVoice(frame);
+    this.spend(1, REST_WHEN_USELESS_MS);
+  }
+
+  /** Seen here in the pack's voice, or by the server in ours. */
+  noteHoldup(rescued: boolean): void {
+    if (rescued) this.credit = Math.min(CREDIT.most, this.credit + CREDIT.perRescue);
+    const nowMs = this.clock.nowMs();
+    if (rescued || this.channel || nowMs < this.restsUntilMs) return;
+    this.holdupsAtMs = [...this.holdupsAtMs.filter((atMs) => nowMs - atMs < OPENS_AFTER.withinMs), nowMs];
+    if (this.holdupsAtMs.length >= OPENS_AFTER.holdups) this.open();
+  }
+
+  /** The first socket has gone, and the next may be on another network. */
+  reset(): void {
+    this.close(0);
+    this.arrivals.clear();
+  }
+
+  private open(): void {
+    this.credit = CREDIT.atFirst;
+    this.channel = this.dial({
+      onOpen: () => (this.isOpen = true),
+      onAlive: () => this.spend(CREDIT.perHeartbeat, REST_MS),
+      onVoice: (frame) => this.receive(frame),
+      onOverdue: () => this.close(REST_MS),
+      onClose: () => this.close(REST_MS),
+      onEvent() {},
+    });
+  }
+
+  /** A dial that hangs runs out of credit too, so it needs no timer. */
+  private spend(cost: number, restMs: number): void {
+    if (this.channel && (this.credit -= cost) <= 0) this.close(restMs);
+  }
+
+  private close(restMs: number): void {
+    this.channel?.close();
+    this.channel = null;
+    this.isOpen = false;
+    this.holdupsAtMs = [];
+    this.restsUntilMs = this.clock.nowMs() + restMs;
+  }
+}
