@@ -1,6 +1,7 @@
 import { socketTransport } from '@gcv/adapters/socketTransport';
 import { createRideSession, type RideSession } from '@gcv/engine';
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 import { NitroModules, type HybridObject } from 'react-native-nitro-modules';
 import { rideAudio } from '../../modules/ride-audio';
 import type { RideAudioCore, RideAudioDsp } from '../../modules/ride-audio/core';
@@ -8,8 +9,10 @@ import { appleMusic } from '../services/appleMusic';
 import { createNativeAudio } from '../services/nativeAudio';
 import { createNativeClock } from '../services/nativeClock';
 import { createNativeDsp } from '../services/nativeDsp';
+import { restoringOnlyOnScreen } from '../services/nativeRestore';
 import { network } from '../services/network';
 import { systemDuck } from '../services/systemDuck';
+import { sparingSpeech } from '../services/systemDuckAndSpeech';
 import { appPorts } from './appPorts';
 
 type InCpp = HybridObject<{ ios: 'c++'; android: 'c++' }>;
@@ -19,8 +22,7 @@ const core = NitroModules.createHybridObject<RideAudioCore & InCpp>('RideAudioCo
 const dsp = NitroModules.createHybridObject<RideAudioDsp & InCpp>('RideAudioDsp');
 const clock = createNativeClock(core);
 
-/** The one session on this phone. It lives outside React, so a ride outlasts every screen. */
-export const rideSession: RideSession = createRideSession({
+const session = createRideSession({
   ...appPorts,
   ...(appleMusic && { appleMusic }),
   newUuid: randomUUID,
@@ -29,5 +31,8 @@ export const rideSession: RideSession = createRideSession({
   network,
   audio: createNativeAudio(rideAudio, core, clock),
   dsp: createNativeDsp(dsp),
-  systemDuck,
+  ...(Platform.OS === 'ios' ? sparingSpeech(systemDuck, appPorts.speech) : { systemDuck }),
 });
+
+/** The one session on this phone. It lives outside React, so a ride outlasts every screen. */
+export const rideSession: RideSession = restoringOnlyOnScreen(session);
