@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { SimulatedRide, hum, watchSoundHeard, watchVoiceSent } from '../testing';
 import { names, settledRide, wordDelayMs } from './support';
 
@@ -77,6 +77,18 @@ describe('joining a ride', () => {
     ana.network.restore();
     await ride.advance(1000);
     expect(names(sam)).toEqual(['Sam']);
+  });
+
+  it('keeps the microphone of a second tap when an abandoned first one fails late', async () => {
+    const ride = new SimulatedRide();
+    const ana = ride.addPhone('Ana');
+    let answerFirst;
+    vi.spyOn(ana.audio, 'start').mockImplementationOnce(() => new Promise((resolve) => (answerFirst = resolve)));
+    void ana.dispatch({ type: 'prepare' });
+    await ana.dispatch({ type: 'leave' });
+    const second = ana.dispatch({ type: 'prepare' });
+    answerFirst('unavailable');
+    expect([await ride.finish(second), ana.audio.isOpen]).toEqual(['done', true]);
   });
 
   it('does not go on when the microphone is denied', async () => {

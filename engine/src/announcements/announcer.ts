@@ -57,6 +57,15 @@ export class Announcer {
     else this.schedule();
   }
 
+  /** Speaks whatever the output, and whoever is talking. */
+  sayNow(phrase: string): void {
+    const playing = (this.playing = {});
+    this.timer.set(longestMs(phrase), () => this.cutShort());
+    this.onPlayingChange();
+    const finish = () => this.playing === playing && this.finish();
+    void this.ports.speech.speak(phrase).then(finish, finish);
+  }
+
   private dropStale(): void {
     const nowMs = this.ports.clock.nowMs();
     this.queue = this.queue.filter(({ atMs }) => nowMs - atMs <= ANNOUNCEMENT.expiresMs);
@@ -73,12 +82,7 @@ export class Announcer {
   private play(): void {
     this.dropStale();
     const phrase = phraseOf(this.queue.splice(0));
-    if (!phrase) return;
-    const playing = (this.playing = {});
-    this.timer.set(longestMs(phrase), () => this.cutShort());
-    this.onPlayingChange();
-    const finish = () => this.playing === playing && this.finish();
-    void this.ports.speech.speak(phrase).then(finish, finish);
+    if (phrase) this.sayNow(phrase);
   }
 
   private cutShort(): void {

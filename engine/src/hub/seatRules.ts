@@ -43,7 +43,7 @@ export function takeSeat(ride: RideRecord, person: Person, deviceId: string | nu
   return { ...withMember(ride, member), hostId: ride.hostId ?? userId };
 }
 
-export function freeSeat(
+function freeSeat(
   ride: RideRecord,
   member: Member,
   state: Exclude<Member['state'], 'riding'>,

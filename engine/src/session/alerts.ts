@@ -6,7 +6,7 @@ import type { Settings, Snapshot } from './types';
 export class Alerts {
   latest: Snapshot['cue'] = null;
   private count = 0;
-  private readonly tones = createCuePlayer();
+  private tones = createCuePlayer();
 
   constructor(
     private readonly haptics: Haptics,
@@ -19,6 +19,11 @@ export class Alerts {
     this.latest = haptics ? { name: cue, count: ++this.count } : null;
     if (haptics) this.haptics.play(cue);
     return sounds ? this.tones.play(cue) : 0;
+  }
+
+  /** A tone that the device never played would otherwise open the next ride, and say something untrue. */
+  dropUnplayed(): void {
+    this.tones = createCuePlayer();
   }
 
   mixInto(block: Float32Array): void {

@@ -48,6 +48,11 @@ export class AudioKeeper {
     return this.state === 'failed' || this.state === 'denied';
   }
 
+  /** False while the device will not start, when not even a tone can be heard. */
+  get isStarted(): boolean {
+    return this.started;
+  }
+
   /** The first start has no time limit, since the rider may be reading a permission prompt. */
   open(): Promise<AudioStart> {
     if (this.state === 'ready') return Promise.resolve('started');

@@ -18,7 +18,8 @@ export interface RideListener {
   onCue(cue: Cue): void;
   /** The server has said whether this rider has a seat or is waiting for one. */
   onPlaced(): void;
-  onLongAbsence(): void;
+  /** The rider may no longer know that this phone's microphone is open. */
+  onMayBeForgotten(): void;
   onEnd(ending: Ending): void;
   /** The request ran out while the server could not be reached, so it may have been approved unseen. */
   onWaitedTooLong(): void;
@@ -52,7 +53,7 @@ export class CurrentRide {
       onEvent: (event) => this.handle(event),
       onVoice: (frame) => this.sound.hear(frame),
       onSignal: () => this.noteSignal(),
-      onLongAbsence: listener.onLongAbsence,
+      onLongAbsence: listener.onMayBeForgotten,
       onEnd: listener.onEnd,
     });
     this.sound = new RideSound(ports, this.link, listener.onChange);
@@ -137,6 +138,11 @@ export class CurrentRide {
   private handle({ name, payload }: ServerEvent): void {
     switch (name) {
       case 'request:wait':
+        // While this phone had no signal, its rider left and asked again on another.
+        if (this.isSeated) {
+          this.pack.roster = null;
+          this.listener.onMayBeForgotten();
+        }
         this.label = payload.ride;
         this.startWaiting();
         this.listener.onPlaced();

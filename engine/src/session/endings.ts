@@ -20,3 +20,8 @@ export const ENDING_MESSAGES: Record<Ending, PushMessage> = {
     body: 'You are out of the ride, and your microphone is off. Ask to join to go back.',
   },
 };
+
+export const MICROPHONE_FAILED: PushMessage = {
+  title: 'Microphone stopped',
+  body: 'The pack cannot hear you. Open the app to resume.',
+};

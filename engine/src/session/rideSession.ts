@@ -7,7 +7,7 @@ import { AudioKeeper } from './audioKeeper';
 import { CurrentRide } from './currentRide';
 import { DEFAULT_SETTINGS, IDLE_SNAPSHOT } from './defaults';
 import { Departures } from './departures';
-import { ENDING_MESSAGES } from './endings';
+import { ENDING_MESSAGES, MICROPHONE_FAILED } from './endings';
 import { SavedState } from './savedState';
 import { SnapshotFeed } from './snapshotFeed';
 import type { Command, Ending, Outcome, RideSession, SessionPorts } from './types';
@@ -17,12 +17,11 @@ const ANSWER_WITHIN_MS = 2000;
 /** How far the speaker may be behind the mixer. */
 const OUTPUT_DELAY_MS = 300;
 
-const MICROPHONE_FAILED = { title: 'Microphone stopped', body: 'The pack cannot hear you. Open the app to resume.' };
-
 class Session {
   readonly feed = new SnapshotFeed();
   private ride: CurrentRide | null = null;
   private preparing = false;
+  private prepares = 0;
   private muted = true;
   /** Counts every mute, so that an unmute which had to wait can tell that it was overruled. */
   private mutes = 0;
@@ -49,12 +48,7 @@ class Session {
       onChange: () => this.sync(),
       onRouteChange: () => this.ride?.sound.music.onRouteChange(this.audio.output),
       onMutedBySystem: () => this.mute(),
-      onFailed: () => {
-        if (!this.isActive) return;
-        this.mute(null);
-        this.cue('microphoneFailed');
-        if (this.ride) ports.push.raise(MICROPHONE_FAILED);
-      },
+      onFailed: () => this.reportMicrophoneFailure(),
     });
   }
 
@@ -111,9 +105,11 @@ class Session {
     this.preparing = true;
     this.muted = false;
     this.departures.hurry();
+    const turn = ++this.prepares;
     const start = await this.openAudio();
     if (start !== 'started') {
-      if (!this.ride) this.finish(null);
+      // A tap that was abandoned at the permission prompt must not close a later tap's microphone.
+      if (!this.ride && turn === this.prepares) this.finish(null);
       return start === 'denied' ? 'microphoneDenied' : 'microphoneUnavailable';
     }
     await this.departures.delivered(ANSWER_WITHIN_MS);
@@ -141,7 +137,7 @@ class Session {
         this.saveRide(ride);
         if (ride.isSeated) this.cue(this.muted ? 'muted' : 'live');
       },
-      onLongAbsence: () => this.mute(),
+      onMayBeForgotten: () => this.mute(),
       onEnd: (ending) => this.finish(this.endingByChoice && ending === 'ended' ? null : ending),
       onWaitedTooLong: () => {
         this.departures.add(ride.link);
@@ -183,6 +179,16 @@ class Session {
     if (ride.waiting) return 'stillWaiting';
     if (wasMuted) this.cue('unmuted');
     return wasMuted ? 'unmuted' : 'alreadyUnmuted';
+  }
+
+  private reportMicrophoneFailure(): void {
+    if (!this.isActive) return;
+    this.mute(null);
+    this.cue('microphoneFailed');
+    if (!this.ride) return;
+    this.ports.push.raise(MICROPHONE_FAILED);
+    // The tone needs the same device. The system's voice does not.
+    if (!this.audio.isStarted && this.settings.sounds) this.ride.sound.announcer.sayNow(MICROPHONE_FAILED.title);
   }
 
   /** Null once sound is arriving again, and otherwise why it is not. */
@@ -229,9 +235,13 @@ class Session {
     }
     const toneMs = ending ? this.alerts.play('ended') : 0;
     if (ending) this.ports.push.raise(ENDING_MESSAGES[ending]);
+    const release = () => {
+      this.alerts.dropUnplayed();
+      this.audio.close();
+    };
     // The gate is closed, and the device stays open only to finish the tone.
-    if (toneMs > 0) this.releaseTimer.set(toneMs + OUTPUT_DELAY_MS, () => this.audio.close());
-    else this.audio.close();
+    if (toneMs > 0) this.releaseTimer.set(toneMs + OUTPUT_DELAY_MS, release);
+    else release();
     this.sync();
   }
 
