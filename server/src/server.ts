@@ -9,6 +9,7 @@ import { connectRedis } from './config/redis';
 import type { ServerContext } from './context';
 import { openPostgres, type Database } from './db/database';
 import { openEmbeddedDatabase } from './db/embedded';
+import { lockAsSoleServer } from './db/sole-server';
 import { listen } from './listener';
 import { createRides } from './rides';
 import { createAppleGateway } from './services/apple-gateway.service';
@@ -44,7 +45,10 @@ export async function startServer(config: Config, surroundings: Surroundings = {
   // The port comes before the slow steps, so that a second server hears of the first at once.
   const listener = await listen(config);
 
-  const opened: Partial<Pick<ServerContext, 'db' | 'redis'>> & { rides?: { close(): unknown } } = {};
+  const opened: Partial<Pick<ServerContext, 'db' | 'redis'>> & {
+    rides?: { close(): unknown };
+    lock?: { release(): unknown };
+  } = {};
   let closing: Promise<void> | undefined;
   const close = () =>
     (closing ??= (async () => {
@@ -52,10 +56,12 @@ export async function startServer(config: Config, surroundings: Surroundings = {
       await listener.close();
       opened.redis?.disconnect();
       await opened.db?.close();
+      await opened.lock?.release();
     })());
 
   try {
     const db = (opened.db = await openStorage(config));
+    if (config.DATABASE_URL && !config.REDIS_URL) opened.lock = await lockAsSoleServer(config.DATABASE_URL);
     const redis = (opened.redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, logger) : undefined);
     const context: ServerContext = {
       config,
