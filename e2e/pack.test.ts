@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { DEFAULT_SETTINGS } from '@gcv/engine';
 import { VirtualClock } from '@gcv/engine/testing';
 import { AUDIO, LINK, RIDE } from '@gcv/protocol';
 import { expect, onTestFinished, test } from 'vitest';
@@ -63,6 +64,27 @@ test('twelve riders all talk through the real server: each hears the other eleve
     expect(Math.min(...likenesses)).toBeGreaterThan(0.1);
     expect(own).toBeLessThan(0.1);
   });
+});
+
+// A browser is not told of calls, so the headless rider takes this one.
+test('acceptance check 9: the pack sees "on a call" and nothing else, and hears none of it', async () => {
+  const stage = await stageFor({});
+  const sam = await stage.rider('Sam');
+  const ana = await stage.headless('Ana', { microphone: readWav(speechWav()) });
+  await ana.session.dispatch({ type: 'configure', settings: { ...DEFAULT_SETTINGS, shareOnCall: true } });
+  await startRide(sam.page, 'Sunday Loop');
+  await Promise.all([joinRide(ana, 'Sunday Loop'), approve(sam.page, 'Ana')]);
+  await tile(sam.page, 'Ana', 'speaking').waitFor();
+
+  ana.setOnCall(true);
+  await sam.page.getByLabel(/^Ana, on a call(, new)?$/).waitFor();
+  const framesSent = ana.link.counts.voiceFramesSent;
+  await ana.listen(1500);
+  expect(framesSent).toBeGreaterThan(0);
+  expect(ana.link.counts.voiceFramesSent).toBe(framesSent);
+
+  ana.setOnCall(false);
+  await sam.page.getByLabel(/^Ana, speaking(, new)?$/).waitFor();
 });
 
 test('acceptance check 10: a rider in airplane mode shows as reconnecting at 3 s, and "left" is announced at 60 s', async () => {

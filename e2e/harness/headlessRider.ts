@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { socketTransport } from '@gcv/adapters/socketTransport';
 import { loadWasmDsp } from '@gcv/adapters/wasmDsp';
 import { createRideSession } from '@gcv/engine';
-import type { AudioDevice, AudioStream, Cancel, Clock, SessionPorts } from '@gcv/engine';
+import type { AudioDevice, AudioEvent, AudioStream, Cancel, Clock, SessionPorts } from '@gcv/engine';
 import { AUDIO } from '@gcv/protocol';
 import { join } from '../../bench/audio/samples';
 
@@ -13,7 +13,11 @@ export interface HeadlessOptions {
 }
 
 /** A device that keeps the clock's pace, and catches up when its timer is late. */
-function scriptedDevice(clock: Clock, microphone: Float32Array, onPlayed: (block: Float32Array) => void): AudioDevice {
+function scriptedDevice(
+  clock: Clock,
+  microphone: Float32Array,
+  onPlayed: (block: Float32Array) => void,
+): Omit<AudioDevice, 'onEvent'> {
   let muted = true;
   let position = 0;
   let cancel: Cancel | undefined;
@@ -39,7 +43,6 @@ function scriptedDevice(clock: Clock, microphone: Float32Array, onPlayed: (block
     },
     stop: () => cancel?.(),
     setMuted: (value) => void (muted = value),
-    onEvent: () => () => undefined,
   };
 }
 
@@ -47,6 +50,7 @@ function scriptedDevice(clock: Clock, microphone: Float32Array, onPlayed: (block
 export async function startHeadless(serverUrl: string, token: string, clock: Clock, options: HeadlessOptions) {
   let recording: Float32Array[] | undefined;
   let stored: string | null = null;
+  let tellSession: ((event: AudioEvent) => void) | undefined;
   const session = createRideSession({
     serverUrl,
     clock,
@@ -54,7 +58,13 @@ export async function startHeadless(serverUrl: string, token: string, clock: Clo
     newUuid: randomUUID,
     transport: socketTransport,
     dsp: await loadWasmDsp(),
-    audio: scriptedDevice(clock, options.microphone ?? new Float32Array(1), (block) => recording?.push(block)),
+    audio: {
+      ...scriptedDevice(clock, options.microphone ?? new Float32Array(1), (block) => recording?.push(block)),
+      onEvent(listener) {
+        tellSession = listener;
+        return () => (tellSession = undefined);
+      },
+    },
     network: { onChange: () => () => undefined },
     speech: { speak: async () => undefined, stop: () => undefined },
     haptics: { play: () => undefined },
@@ -79,5 +89,5 @@ export async function startHeadless(serverUrl: string, token: string, clock: Clo
     return new Promise((resolve) => clock.after(durationMs, () => resolve(end())));
   }
 
-  return { session, record, listen };
+  return { session, record, listen, setOnCall: (active: boolean) => tellSession?.({ type: 'call', active }) };
 }

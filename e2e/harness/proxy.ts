@@ -8,8 +8,6 @@ import * as ws from 'ws';
 // The library exports its frame reader, though its types leave it out.
 const { Receiver } = ws as unknown as { Receiver: new (options: { isServer: boolean }) => Writable };
 
-export type LinkProxy = Awaited<ReturnType<typeof startProxy>>;
-
 /** One rider's network: a loopback TCP proxy in front of the server. */
 export async function startProxy(serverUrl: string) {
   const { hostname, port } = new URL(serverUrl);

@@ -1,21 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import { AUDIO } from '@gcv/protocol';
-import wavefile from 'wavefile';
 import { findSound } from '../../bench/audio/correlation';
 import { chunks, dot, join, levelDb, samplesIn } from '../../bench/audio/samples';
 import { createResampler } from '../../client/src/web/resampler';
+import { encodeWav } from '../../scripts/voiceFile/wav';
 
 export { loadSound as readWav } from '../../bench/audio/corpus';
 export { levelDb, samplesIn };
 
 const SEARCH_RATE_HZ = 12_000;
 
-export function writeWav(path: string, samples: Float32Array): void {
-  const wav = new wavefile.WaveFile();
-  const whole = Int16Array.from(samples, (sample) => Math.max(-1, Math.min(1, sample)) * 32_767);
-  wav.fromScratch(1, AUDIO.sampleRateHz, '16', whole);
-  writeFileSync(path, wav.toBuffer());
-}
+export const writeWav = (path: string, samples: Float32Array): void => writeFileSync(path, encodeWav(samples));
 
 /** Tilts sound toward the treble. A browser's echo canceller turns the phase of the bass, which ears ignore. */
 const emphasised = (sound: Float32Array): Float32Array => sound.map((sample, i) => sample - (sound[i - 1] ?? 0));

@@ -21,7 +21,6 @@ export interface VisitorOptions extends PageOptions {
 }
 
 export type Stage = Awaited<ReturnType<typeof startStage>>;
-export type BrowserRider = Awaited<ReturnType<Stage['rider']>>;
 export type HeadlessRider = Awaited<ReturnType<Stage['headless']>>;
 
 /** The real server with the built app, and riders to put on it. `clock` is the server's and the headless riders'. */
