@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { Vibration } from 'react-native';
+import { AppState, Vibration } from 'react-native';
 import { haptics } from './haptics';
 
 const mockFelt = jest.fn(async (_effect) => {});
@@ -18,4 +18,12 @@ test('every cue has a haptic of its own, and none needs a timer', () => {
   CUES.forEach((cue) => haptics.play(cue));
   expect(new Set(mockFelt.mock.calls.map(String)).size).toBe(CUES.length);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('a phone in a pocket still buzzes', () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  vibrate.mockClear();
+  AppState.currentState = 'background';
+  haptics.play('muted');
+  expect(vibrate).toHaveBeenCalledTimes(1);
 });

@@ -6,6 +6,7 @@ import {
   notificationAsync,
   selectionAsync,
 } from 'expo-haptics';
+import { AppState, Vibration } from 'react-native';
 
 // One system effect a cue: a pattern of several would need timers, which stop while the phone is locked.
 const EFFECTS: Record<Cue, () => Promise<void>> = {
@@ -21,6 +22,10 @@ const EFFECTS: Record<Cue, () => Promise<void>> = {
 };
 
 export const haptics: Haptics = {
-  // A device with no motor still plays the cue's tone.
-  play: (cue) => void EFFECTS[cue]().catch(() => {}),
+  play(cue) {
+    // iOS plays these effects only on screen. In a pocket it has one plain buzz, and the tone tells the cues apart.
+    if (AppState.currentState === 'background') return Vibration.vibrate();
+    // A device with no motor still plays the cue's tone.
+    void EFFECTS[cue]().catch(() => {});
+  },
 };
