@@ -20,3 +20,16 @@ it('a phone with no signal comes back muted if its rider left and asked again el
   await ride.until(() => ana.snapshot.phase === 'riding');
   expect(await wordDelayMs(ride, ana, sam)).toBeNull();
 });
+
+it('an older device that gets its signal back yields to the one now waiting', async () => {
+  const { ride } = await settledRide(['Sam']);
+  const phone = ride.addPhone('Ana');
+  await ride.ask(phone);
+  phone.network.enterDeadZone();
+  const tablet = ride.addPhone('Ana', { userId: phone.userId });
+  await ride.ask(tablet);
+  await ride.advance(5000);
+  phone.network.restore();
+  await ride.advance(10_000);
+  expect([phone.snapshot.ending, phone.audio.isOpen, tablet.snapshot.phase]).toEqual(['replaced', false, 'waiting']);
+});

@@ -116,8 +116,13 @@ export class RideHub {
     if (refusal || this.closed || attendee.isClosed) return attendee.close();
 
     const other = this.attendees.get(userId);
-    if (other && !other.isClosed && other.who.arrivalOrder > arrivalOrder) return attendee.close();
-    other?.close(other.who.deviceId === deviceId ? undefined : 'replaced');
+    if (other && !other.isClosed) {
+      const reason = other.who.deviceId === deviceId ? undefined : 'replaced';
+      if (other.who.arrivalOrder > arrivalOrder) return attendee.close();
+      // A request names no device, so the rules cannot make an older one yield while its rider waits.
+      if (reason && intent === 'resume') return attendee.close(reason);
+      other.close(reason);
+    }
     this.attendees.set(userId, attendee);
     this.place([attendee]);
   }
