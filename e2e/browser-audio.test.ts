@@ -129,6 +129,16 @@ test('an unplugged microphone and new earbuds are each reopened, and leaving rel
   await states().toEqual(['ended', 'ended', 'ended']);
 });
 
+test('a microphone that reopens muted by the system is not taken for a working one', async () => {
+  const { ana, hostSees } = await rideWithHost();
+  await ana.page.evaluate(() => {
+    Object.defineProperty(MediaStreamTrack.prototype, 'muted', { get: () => true });
+    navigator.mediaDevices.dispatchEvent(new Event('devicechange'));
+  });
+  await button(ana.page, 'Tap to resume').waitFor();
+  await hostSees('muted');
+});
+
 test('after a reload, a browser that will not play without a tap says so, and resumes muted', async () => {
   const { ana, hostSees } = await rideWithHost({}, { microphone: otherSpeech });
   await ana.page.addInitScript(() => {

@@ -82,6 +82,9 @@ export function createPageDevice({ onEvent, onWorkerHung }: DeviceListener): Pag
     if (context.state !== 'running') throw new Error('The browser is waiting for a tap before it plays sound');
     signal.throwIfAborted();
 
+    // Such a track delivers zeros and raises no event, which would pass for a working microphone.
+    if (microphone.muted) throw new Error('The system has muted the microphone');
+
     const speaker = speakerNode(context);
     speaker.onprocessorerror = () => signal.aborted || onWorkerHung();
     reportChanges(context, microphone, signal);
