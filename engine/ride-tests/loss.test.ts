@@ -42,12 +42,22 @@ describe('a network that loses packets', () => {
     expect(sam.cues).toEqual([]);
   });
 
+  it('gets a second socket soon after one that was no help', async () => {
+    const { ride, sam, sockets } = await talkingRide();
+    sam.network.profile = { delayMs: [30, 200] };
+    await ride.until(() => sockets()[0] === 2);
+    sam.network.profile = LOSSLESS;
+    await ride.until(() => sockets()[0] === 1);
+    sam.network.profile = NETWORK_PROFILES.loss;
+    expect(await ride.until(() => sockets()[0] === 2)).toBeLessThan(15_000);
+  });
+
   it('wastes little data on a slow radio, where a second socket cannot help', async () => {
     const { ride, sam } = await talkingRide(NETWORK_PROFILES.cellularJitter);
     let frames = 0;
     sam.network.onSent = (sent) => (frames += Number(sent.packet?.kind === 'voice'));
-    await ride.advance(240_000);
-    expect(frames / (240 * 50)).toBeGreaterThan(1);
-    expect(frames / (240 * 50)).toBeLessThan(1.05);
+    await ride.advance(600_000);
+    expect(frames / (600 * 50)).toBeGreaterThan(1);
+    expect(frames / (600 * 50)).toBeLessThan(1.05);
   });
 });

@@ -9,9 +9,8 @@ const OPENS_AFTER = { holdups: 3, withinMs: 6000 };
  * while it rescues about one frame in a hundred. Heartbeats spend too, so that it closes in a long silence.
  */
 const CREDIT = { atFirst: 300, most: 500, perRescue: 100, perHeartbeat: 5 };
-/** When a radio is slow, both sockets are held up together, and trying again soon would only waste data. */
-const REST_WHEN_USELESS_MS = 5 * 60_000;
-const REST_MS = 10_000;
+/** A slow radio holds both sockets up together, so each twin that closes without earning makes the next wait longer. */
+const RESTS_MS = [5000, 20_000, 80_000, 300_000];
 
 /**
  * A second socket that carries a copy of all voice, both ways, while the network is losing packets. TCP holds
@@ -21,6 +20,7 @@ export class Twin {
   private channel: Channel | null = null;
   private isOpen = false;
   private credit = 0;
+  private fruitlessTries = 0;
   private holdupsAtMs: number[] = [];
   private readonly arrivals = new Map<number, Arrivals>();
   private restsUntilMs = -Infinity;
@@ -36,18 +36,19 @@ export class Twin {
     let arrivals = this.arrivals.get(frame.slot);
     if (!arrivals) this.arrivals.set(frame.slot, (arrivals = new Arrivals((rescued) => this.noteHoldup(rescued))));
     if (!arrivals.isFirstCopy(frame, this.clock.nowMs())) return;
-    this.spend(1, REST_WHEN_USELESS_MS);
+    this.spend(1);
     this.onVoice(frame);
   }
 
   sendVoice(frame: Omit<VoiceFrame, 'slot'>): void {
     if (this.isOpen) this.channel?.sendVoice(frame);
-    this.spend(1, REST_WHEN_USELESS_MS);
+    this.spend(1);
   }
 
   /** Seen here in the pack's voice, or by the server in ours. */
   noteHoldup(rescued: boolean): void {
     if (rescued) this.credit = Math.min(CREDIT.most, this.credit + CREDIT.perRescue);
+    if (rescued && this.credit === CREDIT.most) this.fruitlessTries = 0;
     const nowMs = this.clock.nowMs();
     if (rescued || this.channel || nowMs < this.restsUntilMs) return;
     this.holdupsAtMs = [...this.holdupsAtMs.filter((atMs) => nowMs - atMs < OPENS_AFTER.withinMs), nowMs];
@@ -56,7 +57,9 @@ export class Twin {
 
   /** The first socket has gone, and the next may be on another network. */
   reset(): void {
-    this.close(0);
+    this.close();
+    this.fruitlessTries = 0;
+    this.restsUntilMs = -Infinity;
     this.arrivals.clear();
   }
 
@@ -64,24 +67,24 @@ export class Twin {
     this.credit = CREDIT.atFirst;
     this.channel = this.dial({
       onOpen: () => (this.isOpen = true),
-      onAlive: () => this.spend(CREDIT.perHeartbeat, REST_MS),
+      onAlive: () => this.spend(CREDIT.perHeartbeat),
       onVoice: (frame) => this.receive(frame),
-      onOverdue: () => this.close(REST_MS),
-      onClose: () => this.close(REST_MS),
+      onOverdue: () => this.close(),
+      onClose: () => this.close(),
       onEvent() {},
     });
   }
 
   /** A dial that hangs runs out of credit too, so it needs no timer. */
-  private spend(cost: number, restMs: number): void {
-    if (this.channel && (this.credit -= cost) <= 0) this.close(restMs);
+  private spend(cost: number): void {
+    if (this.channel && (this.credit -= cost) <= 0) this.close();
   }
 
-  private close(restMs: number): void {
+  private close(): void {
     this.channel?.close();
     this.channel = null;
     this.isOpen = false;
     this.holdupsAtMs = [];
-    this.restsUntilMs = this.clock.nowMs() + restMs;
+    this.restsUntilMs = this.clock.nowMs() + RESTS_MS[Math.min(this.fruitlessTries++, RESTS_MS.length - 1)]!;
   }
 }
