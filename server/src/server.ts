@@ -9,7 +9,7 @@ import { connectRedis } from './config/redis';
 import type { ServerContext } from './context';
 import { openPostgres, type Database } from './db/database';
 import { openEmbeddedDatabase } from './db/embedded';
-import { lockAsSoleServer } from './db/sole-server';
+import { openAsSoleServer } from './db/sole-server';
 import { listen } from './listener';
 import { createRides } from './rides';
 import { createAppleGateway } from './services/apple-gateway.service';
@@ -35,8 +35,10 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const openConfiguredStorage = ({ DATABASE_URL, DATA_DIR }: Config) =>
-  DATABASE_URL ? openPostgres(DATABASE_URL) : openEmbeddedDatabase(DATA_DIR);
+function openConfiguredStorage({ DATABASE_URL, REDIS_URL, DATA_DIR }: Config): Promise<Database> {
+  if (!DATABASE_URL) return openEmbeddedDatabase(DATA_DIR);
+  return REDIS_URL ? openPostgres(DATABASE_URL) : openAsSoleServer(DATABASE_URL);
+}
 
 export async function startServer(config: Config, surroundings: Surroundings = {}): Promise<RunningServer> {
   const { clock = systemClock, output = process.stdout, openStorage = openConfiguredStorage } = surroundings;
@@ -45,10 +47,7 @@ export async function startServer(config: Config, surroundings: Surroundings = {
   // The port comes before the slow steps, so that a second server hears of the first at once.
   const listener = await listen(config);
 
-  const opened: Partial<Pick<ServerContext, 'db' | 'redis'>> & {
-    rides?: { close(): unknown };
-    lock?: { release(): unknown };
-  } = {};
+  const opened: Partial<Pick<ServerContext, 'db' | 'redis'>> & { rides?: { close(): unknown } } = {};
   let closing: Promise<void> | undefined;
   const close = () =>
     (closing ??= (async () => {
@@ -56,12 +55,10 @@ export async function startServer(config: Config, surroundings: Surroundings = {
       await listener.close();
       opened.redis?.disconnect();
       await opened.db?.close();
-      await opened.lock?.release();
     })());
 
   try {
     const db = (opened.db = await openStorage(config));
-    if (config.DATABASE_URL && !config.REDIS_URL) opened.lock = await lockAsSoleServer(config.DATABASE_URL);
     const redis = (opened.redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, logger) : undefined);
     const context: ServerContext = {
       config,

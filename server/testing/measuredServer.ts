@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { openPostgres } from '../src/db/database';
 import { COMMAND_FROM_SOURCE, runCommand } from './command';
 import { scratchFolder, startPostgres } from './services';
 import { startTestServer } from './testServer';
@@ -14,7 +15,9 @@ export async function startMeasuredServer(settings: Record<string, string> = {},
     ...COMMAND_FROM_SOURCE.toSpliced(1, 0, ...PROBE),
   ]);
   process.on('exit', () => void command.stop('SIGKILL'));
-  const [url, backstage] = await Promise.all([command.ready(), startTestServer({ env })]);
+  // No rider dials the backstage server, so it may share the database that the real one has locked.
+  const openStorage = () => openPostgres(postgres.url);
+  const [url, backstage] = await Promise.all([command.ready(), startTestServer({ env, openStorage })]);
 
   return {
     ...command,

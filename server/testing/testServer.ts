@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Clock } from '@gcv/engine';
 import { emailSchema } from '@gcv/protocol';
 import { readConfig } from '../src/config/env';
 import type { ServerContext } from '../src/context';
-import { startServer, type RunningServer } from '../src/server';
+import { startServer, type RunningServer, type Surroundings } from '../src/server';
 import { purchase } from '../src/services/purchase.service';
 import { openSession } from '../src/services/session.service';
 import { findOrCreateUser, renameUser } from '../src/services/user.service';
@@ -57,7 +56,7 @@ async function serviceSettings(): Promise<Record<string, string | undefined>> {
 
 /** The real server on a free loopback port, with a database of its own in memory. */
 export async function startTestServer(
-  options: { clock?: Clock; env?: Record<string, string>; appleUrl?: string } = {},
+  options: Omit<Surroundings, 'output'> & { env?: Record<string, string> } = {},
 ): Promise<TestServer> {
   const { env = {}, ...surroundings } = options;
   const hasOwnStorage = Boolean(env.DATA_DIR ?? env.DATABASE_URL);

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { StartupError, startupStep } from '../errors';
+import { openPostgres, type Database } from './database';
 
 const LOCK_NOT_AVAILABLE = '55P03';
 
@@ -15,15 +16,19 @@ const TAKE_LOCK = `
  * Keeps a second server without Redis off this database. Each would carry every ride, and drop the riders whom only
  * the other hears. It is a check at start: a lock that an outage has cut is not taken again.
  */
-export function lockAsSoleServer(connectionString: string): Promise<{ release(): Promise<void> }> {
-  return startupStep('Cannot open the database', async () => {
-    const client = new pg.Client({ connectionString }).on('error', () => undefined);
-    await client.connect();
-    await client.query(TAKE_LOCK).catch(async (error: pg.DatabaseError) => {
-      await client.end();
-      if (error.code !== LOCK_NOT_AVAILABLE) throw error;
+export async function openAsSoleServer(connectionString: string): Promise<Database> {
+  const db = await openPostgres(connectionString);
+  const holder = new pg.Client({ connectionString }).on('error', () => undefined);
+  const close = () => db.close().finally(() => holder.end());
+  await startupStep('Cannot open the database', async () => {
+    try {
+      await holder.connect();
+      await holder.query(TAKE_LOCK);
+    } catch (error) {
+      await close();
+      if ((error as pg.DatabaseError).code !== LOCK_NOT_AVAILABLE) throw error;
       throw new StartupError('Another server is using this database. Stop it, or give every server a REDIS_URL.');
-    });
-    return { release: () => client.end() };
+    }
   });
+  return { ...db, close };
 }
