@@ -16,6 +16,13 @@ describe('server time', () => {
     for (const startMs of [1, 2, 3, 4, 5]) expect(afterTrips(new ServerTime(), 1.8e12, startMs, 20)).toBeLessThan(40);
   });
 
+  it('does not take one slow answer for the usual round trip', () => {
+    const time = new ServerTime();
+    for (const [index, tripMs] of [60, 60, 1300, 60].entries())
+      time.addTrip(index * 2000, index * 2000 + 30, index * 2000 + tripMs);
+    expect(time.roundTripMs).toBe(60);
+  });
+
   it('follows a server whose clock differs, from the first trip', () => {
     const time = new ServerTime();
     afterTrips(time, 1.8e12, 0, 20);

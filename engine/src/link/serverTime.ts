@@ -14,9 +14,10 @@ export class ServerTime {
   offsetMs = 0;
   private trips: { lowMs: number; highMs: number }[] = [];
 
-  /** The slowest of the last few round trips. */
+  /** The median of the last few, so that one handshake or resend does not count. */
   get roundTripMs(): number {
-    return Math.max(0, ...this.trips.slice(0, LATEST_TRIPS).map(({ lowMs, highMs }) => highMs - lowMs));
+    const tripsMs = this.trips.slice(0, LATEST_TRIPS).map(({ lowMs, highMs }) => highMs - lowMs);
+    return tripsMs.sort((a, b) => a - b)[Math.floor(tripsMs.length / 2)] ?? 0;
   }
 
   addTrip(sentAtMs: number, serverMs: number, receivedAtMs: number): void {
