@@ -1,4 +1,4 @@
 export type * from './types';
 export { RideHub } from './rideHub';
 export { applyRideAction, newRideRecord, seatSeeker } from './rules';
-export { hasSeat, mayReturn } from './seatRules';
+export { mayReturn } from './seatRules';

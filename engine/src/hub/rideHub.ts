@@ -1,5 +1,6 @@
 import type { ErrorCode, EventReply, Hello } from '@gcv/protocol';
-import type { Cancel, Clock } from '../ports';
+import type { Clock } from '../ports';
+import { Timer } from '../timer';
 import { Attendee } from './attendee';
 import { relayPacket } from './relay';
 import { pendingRequestOf } from './requestRules';
@@ -27,7 +28,7 @@ export class RideHub {
   /** The one admitted socket of each person. */
   private readonly attendees = new Map<string, Attendee>();
   private arrivals = 0;
-  private cancelReview: Cancel = () => {};
+  private readonly reviewTimer: Timer;
   private timedWriteAtMs = -Infinity;
   private timedWriteUnderWay = false;
   private closed = false;
@@ -36,6 +37,7 @@ export class RideHub {
     private ride: RideRecord,
     private readonly ports: HubPorts,
   ) {
+    this.reviewTimer = new Timer(ports.clock);
     this.keepSeats();
   }
 
@@ -88,7 +90,7 @@ export class RideHub {
   /** Lets go of the ride without ending it. Phones dial again. */
   close(): void {
     this.closed = true;
-    this.cancelReview();
+    this.reviewTimer.clear();
     for (const attendee of this.attendees.values()) attendee.close();
   }
 
@@ -206,14 +208,10 @@ export class RideHub {
   }
 
   private scheduleReview(): void {
-    const { clock } = this.ports;
-    const nowMs = clock.nowMs();
+    const nowMs = this.ports.clock.nowMs();
     const dueMs = Math.min(this.seats.nextReviewMs(nowMs), nextDeadlineMs(this.ride));
-    this.cancelReview();
-    if (dueMs === Infinity) return;
-    this.cancelReview = clock.after(Math.max(dueMs, this.timedWriteAtMs + TIMED_WRITE_GAP_MS) - nowMs, () =>
-      this.review(),
-    );
+    if (dueMs === Infinity) return this.reviewTimer.clear();
+    this.reviewTimer.set(Math.max(dueMs, this.timedWriteAtMs + TIMED_WRITE_GAP_MS) - nowMs, () => this.review());
   }
 
   private review(): void {

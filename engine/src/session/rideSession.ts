@@ -170,7 +170,8 @@ class Session {
     if (this.audio.isBroken) {
       const trouble = await this.recoverAudio();
       if (this.ride !== ride) return 'notInRide';
-      if (trouble ?? mutes !== this.mutes) return trouble ?? 'muted';
+      if (trouble) return trouble;
+      if (mutes !== this.mutes) return 'muted';
     }
     if (this.audio.onCall) return 'onCall';
     const wasMuted = this.muted;

@@ -1,4 +1,5 @@
-import type { CloseReason, ErrorCode, PendingRequest, PlaybackChange, RideLabel, Song } from '@gcv/protocol';
+import type { ErrorCode, PendingRequest, PlaybackChange, RideLabel, Song } from '@gcv/protocol';
+import type { LinkEnd, Signal } from '../link/rideLink';
 import type { MusicView } from '../music/types';
 import type {
   AudioDevice,
@@ -79,7 +80,7 @@ export interface RiderView {
 }
 
 /** `signal_lost` is the phone giving up after 30 minutes. */
-export type Ending = CloseReason | 'signal_lost';
+export type Ending = LinkEnd;
 
 export interface Snapshot {
   /** `preparing` has the microphone and no ride yet; `waiting` has asked to join. */
@@ -87,7 +88,7 @@ export interface Snapshot {
   ride: RideLabel | null;
   /** Why the last ride or request ended, unless the rider left it. Stays until `dismiss` or the next ride. */
   ending: Ending | null;
-  signal: 'connecting' | 'connected' | 'reconnecting';
+  signal: Signal;
   muted: boolean;
   microphone: 'off' | 'starting' | 'ready' | 'interrupted' | 'failed' | 'denied';
   onCall: boolean;
